@@ -1,0 +1,21 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface WeeklyTrigger {
+  /** Scheduling an ID that is already pending replaces that trigger. */
+  id: string;
+  title: string;
+  body: string;
+  /** Unix time in milliseconds of the next occurrence. */
+  firstFireAt: number;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  openSystemSettings(): Promise<void>;
+  listTriggerIds(): Promise<string[]>;
+  scheduleWeeklyTrigger(trigger: WeeklyTrigger): Promise<void>;
+  cancelTriggers(triggerIds: string[]): Promise<void>;
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
+  subscribeToPresses(listener: () => void): () => void;
+}
