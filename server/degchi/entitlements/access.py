@@ -1,0 +1,38 @@
+"""Decides whether a user has Plus, from the stored entitlements alone."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from degchi.entitlements.models import Entitlement, EntitlementStatus
+
+# Covers the interval between `valid_until` and the recheck that finds the renewal.
+RENEWAL_GRACE_PERIOD = timedelta(minutes=15)
+
+
+def get_effective_status(entitlement: Entitlement) -> EntitlementStatus:
+    """Return the stored status, or EXPIRED if an active entitlement has run out."""
+    if entitlement.status is EntitlementStatus.ACTIVE and (
+        entitlement.valid_until is None
+        or entitlement.valid_until + RENEWAL_GRACE_PERIOD <= datetime.now(UTC)
+    ):
+        return EntitlementStatus.EXPIRED
+    return entitlement.status
+
+
+async def list_entitlements(session: AsyncSession, user_id: UUID) -> list[Entitlement]:
+    """Return the entitlements of `user_id`, latest `valid_until` first."""
+    entitlements = await session.scalars(
+        select(Entitlement)
+        .filter_by(user_id=user_id)
+        .order_by(Entitlement.valid_until.desc().nulls_last())
+        .execution_options(populate_existing=True)
+    )
+    return list(entitlements)
+
+
+async def has_plus(session: AsyncSession, user_id: UUID) -> bool:
+    entitlements = await list_entitlements(session, user_id)
+    return EntitlementStatus.ACTIVE in map(get_effective_status, entitlements)

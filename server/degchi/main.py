@@ -1,0 +1,41 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from degchi import health, rate_limits  # noqa: F401
+from degchi.auth import dependencies  # noqa: F401
+from degchi.config import Settings
+from degchi.database import create_database_engine
+from degchi.entitlements.stores.base import StoreClients
+from degchi.error_handlers import register_error_handlers
+from degchi.errors import describe_errors
+
+
+@asynccontextmanager
+async def manage_database_engine(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_app(settings: Settings, store_clients: StoreClients) -> FastAPI:
+    """Build the API. No connection is opened until the application starts."""
+    app = FastAPI(
+        title="Degchi API",
+        version="1.0.0",
+        lifespan=manage_database_engine,
+        responses=describe_errors(),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        # The interactive documentation pages load their scripts from a third-party CDN.
+        docs=None,
+    )
+    app.state.settings = settings
+    app.state.store_clients = store_clients
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = async_sessionmaker(app.state.engine, expire_on_commit=False)
+
+    register_error_handlers(app)
+    app.include_router(health.router)
+    return app
