@@ -2,15 +2,7 @@
 export const volumeUnits = ['tsp', 'tbsp', 'cup', 'katori', 'glass'] as const;
 
 /** Units whose grams depend on the ingredient alone. */
-export const countUnits = [
-  'piece',
-  'pinch',
-  'clove',
-  'inch',
-  'sprig',
-  'bunch',
-  'handful',
-] as const;
+export const countUnits = ['piece', 'pinch', 'clove', 'inch', 'sprig', 'bunch', 'handful'] as const;
 
 export const householdUnits = [...volumeUnits, ...countUnits] as const;
 

@@ -12,9 +12,7 @@ export interface Product {
 }
 
 export type PurchaseResult =
-  | { outcome: 'purchased'; receipt: Receipt }
-  | { outcome: 'cancelled' }
-  | { outcome: 'failed' };
+  { outcome: 'purchased'; receipt: Receipt } | { outcome: 'cancelled' } | { outcome: 'failed' };
 
 /** The app store's in-app billing. */
 export interface Billing {

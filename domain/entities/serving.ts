@@ -19,5 +19,4 @@ export const servingSchema = syncedRowSchema.extend({
 export type Serving = z.infer<typeof servingSchema>;
 
 export interface ServingWithDish
-  extends Serving,
-    Pick<StoredBatch, 'dishName' | 'portionUnit' | 'batchType'> {}
+  extends Serving, Pick<StoredBatch, 'dishName' | 'portionUnit' | 'batchType'> {}

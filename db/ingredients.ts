@@ -1,0 +1,85 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+
+import type { RowFields } from '../domain/entities/fields';
+import type { Ingredient } from '../domain/entities/ingredient';
+import { requireRow } from '../domain/ledgerRules';
+import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import { ingredients } from './schema';
+import type { Database, LedgerStore } from './store';
+import { writeLedger } from './writeLedger';
+
+export type IngredientFields = Omit<
+  RowFields<Ingredient>,
+  'source' | 'fdcId' | 'catalogId' | 'isApproximate'
+>;
+
+const MANUAL_SOURCE = {
+  source: 'manual',
+  fdcId: null,
+  catalogId: null,
+  isApproximate: false,
+} as const;
+
+export function listIngredients(database: Database): Promise<Ingredient[]> {
+  return database.select().from(ingredients).where(isNull(ingredients.deletedAt));
+}
+
+async function requireIngredient(database: Database, ingredientId: string): Promise<Ingredient> {
+  const isMatch = and(eq(ingredients.id, ingredientId), isNull(ingredients.deletedAt));
+  return requireRow(await database.select().from(ingredients).where(isMatch).get());
+}
+
+/**
+ * Returns the rows that copy the catalog entries among `picks` into the user's ingredients.
+ * An entry that the user already has keeps its edits, and a deleted one starts afresh.
+ */
+export async function buildCatalogPickRows(
+  transaction: Database,
+  picks: Ingredient[],
+  now: number,
+): Promise<Ingredient[]> {
+  const picksById = new Map(picks.filter(pick => pick.catalogId).map(pick => [pick.id, pick]));
+  const storedRows = await transaction
+    .select()
+    .from(ingredients)
+    .where(inArray(ingredients.id, [...picksById.keys()]));
+  return [...picksById.values()].flatMap(pick => {
+    const storedRow = storedRows.find(row => row.id === pick.id);
+    if (!storedRow) {
+      return [{ ...pick, updatedAt: 0 }];
+    }
+    return storedRow.deletedAt === null ? [] : [reviseRow(storedRow, pick, now)];
+  });
+}
+
+export async function saveCatalogPicks(store: LedgerStore, picks: Ingredient[]): Promise<void> {
+  await writeLedger(store, async (transaction, now) => ({
+    ingredient: await buildCatalogPickRows(transaction, picks, now),
+  }));
+}
+
+export async function createIngredient(
+  store: LedgerStore,
+  fields: IngredientFields,
+): Promise<Ingredient> {
+  const ingredient = createRow(store.generateId(), { ...fields, ...MANUAL_SOURCE }, store.getNow());
+  await writeLedger(store, async () => ({ ingredient: [ingredient] }));
+  return ingredient;
+}
+
+export async function updateIngredient(
+  store: LedgerStore,
+  { ingredientId, fields }: { ingredientId: string; fields: Partial<IngredientFields> },
+): Promise<void> {
+  await writeLedger(store, async (transaction, now) => ({
+    ingredient: [
+      reviseRow<Ingredient>(await requireIngredient(transaction, ingredientId), fields, now),
+    ],
+  }));
+}
+
+export async function deleteIngredient(store: LedgerStore, ingredientId: string): Promise<void> {
+  await writeLedger(store, async (transaction, now) => ({
+    ingredient: [markDeleted(await requireIngredient(transaction, ingredientId), now)],
+  }));
+}

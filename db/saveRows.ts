@@ -1,0 +1,81 @@
+import { and, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { RowSet } from '../domain/entities/entity';
+import type { SyncedRow } from '../domain/entities/fields';
+import { normalizeText } from '../domain/text';
+import type { KeyValueStore } from '../services/keyValueStore';
+import { batches, entityTables, servings, tableEntityNames } from './schema';
+import type { Database } from './store';
+import { storeSettings } from './storedSettings';
+
+/** Keeps a statement below SQLite's limit of 32,766 parameters. */
+const ROWS_PER_STATEMENT = 1_000;
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize = ROWS_PER_STATEMENT): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Columns with a default are the device's own, and an upsert keeps their values. */
+function buildConflictUpdate(table: SQLiteTable): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.entries(getTableColumns(table))
+      .filter(([, column]) => !column.primary && !column.hasDefault)
+      .map(([field]) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
+  );
+}
+
+async function upsertRows(
+  transaction: Database,
+  table: SQLiteTable,
+  rows: SyncedRow[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(rows)) {
+    await transaction
+      .insert(table)
+      .values(chunk)
+      .onConflictDoUpdate({ target: sql`id`, set: buildConflictUpdate(table) });
+  }
+}
+
+async function refreshRemainders(transaction: Database, batchIds: string[]): Promise<void> {
+  const servedKatoris = transaction
+    .select({ total: sql`total(${servings.katoris})` })
+    .from(servings)
+    .where(and(eq(servings.batchId, batches.id), isNull(servings.deletedAt)));
+  for (const chunk of splitIntoChunks(batchIds)) {
+    await transaction
+      .update(batches)
+      .set({ remainingKatoris: sql`${batches.yieldKatori} - ${servedKatoris}` })
+      .where(inArray(batches.id, chunk));
+  }
+}
+
+/**
+ * Stores `rows` as given and keeps the derived columns current. A user's change goes through
+ * `writeLedger`, which also queues it; only pulled rows come here directly.
+ */
+export async function saveRows(
+  transaction: Database,
+  keyValueStore: KeyValueStore,
+  rows: RowSet,
+): Promise<void> {
+  const tableRows = {
+    ...rows,
+    batch: rows.batch?.map(batch => ({ ...batch, dishKey: normalizeText(batch.dishName) })),
+  };
+  for (const entity of tableEntityNames) {
+    await upsertRows(transaction, entityTables[entity], tableRows[entity] ?? []);
+  }
+  const changedBatchIds = new Set([
+    ...(rows.batch ?? []).map(batch => batch.id),
+    ...(rows.serving ?? []).map(serving => serving.batchId),
+  ]);
+  await refreshRemainders(transaction, [...changedBatchIds]);
+  for (const settings of rows.settings ?? []) {
+    await storeSettings(keyValueStore, settings);
+  }
+}

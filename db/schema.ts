@@ -1,0 +1,120 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Batch } from '../domain/entities/batch';
+import type { EntityName } from '../domain/entities/entity';
+import type { Ingredient } from '../domain/entities/ingredient';
+import type { Member } from '../domain/entities/member';
+
+// Pulled rows arrive in any order, so there are no foreign keys between synced tables.
+const syncedColumns = {
+  id: text().primaryKey(),
+  updatedAt: integer().notNull(),
+  deletedAt: integer(),
+};
+
+export const members = sqliteTable('members', {
+  ...syncedColumns,
+  name: text().notNull(),
+  kcalTarget: integer().notNull(),
+  proteinG: integer().notNull(),
+  carbsG: integer().notNull(),
+  fatG: integer().notNull(),
+  sortOrder: integer().notNull(),
+  previousTargets: text({ mode: 'json' }).$type<Member['previousTargets']>().notNull(),
+});
+
+export const ingredients = sqliteTable('ingredients', {
+  ...syncedColumns,
+  name: text().notNull(),
+  source: text().$type<Ingredient['source']>().notNull(),
+  fdcId: integer(),
+  catalogId: text(),
+  isApproximate: integer({ mode: 'boolean' }).notNull(),
+  kcalPer100: real().notNull(),
+  proteinPer100: real().notNull(),
+  carbsPer100: real().notNull(),
+  fatPer100: real().notNull(),
+  gPerMl: real().notNull(),
+  unitGrams: text({ mode: 'json' }).$type<Ingredient['unitGrams']>().notNull(),
+});
+
+export const batches = sqliteTable(
+  'batches',
+  {
+    ...syncedColumns,
+    dishName: text().notNull(),
+    batchType: text().$type<Batch['batchType']>().notNull(),
+    cookedAt: integer().notNull(),
+    yieldKatori: real().notNull(),
+    portionUnit: text().$type<Batch['portionUnit']>().notNull(),
+    katoriMl: integer().notNull(),
+    note: text(),
+    status: text().$type<Batch['status']>().notNull(),
+    totalKcal: real().notNull(),
+    totalProtein: real().notNull(),
+    totalCarbs: real().notNull(),
+    totalFat: real().notNull(),
+    // On the device only. `saveRows` derives both.
+    remainingKatoris: real().notNull().default(0),
+    dishKey: text().notNull(),
+    // A batch and its lines are read, written and synced as one row.
+    lines: text({ mode: 'json' }).$type<Batch['lines']>().notNull(),
+  },
+  table => [
+    index('batches_by_time').on(table.cookedAt),
+    index('batches_by_remainder').on(table.batchType, table.status, table.remainingKatoris),
+    index('batches_by_dish').on(table.dishKey, table.cookedAt),
+  ],
+);
+
+export const servings = sqliteTable(
+  'servings',
+  {
+    ...syncedColumns,
+    batchId: text().notNull(),
+    memberId: text(),
+    katoris: real().notNull(),
+    servedAt: integer().notNull(),
+    kcal: real().notNull(),
+    protein: real().notNull(),
+    carbs: real().notNull(),
+    fat: real().notNull(),
+  },
+  table => [
+    index('servings_by_time').on(table.servedAt),
+    index('servings_by_batch').on(table.batchId),
+    index('servings_by_member').on(table.memberId, table.servedAt),
+  ],
+);
+
+export const reminders = sqliteTable('reminders', {
+  ...syncedColumns,
+  label: text().notNull(),
+  time: text().notNull(),
+  weekdays: text({ mode: 'json' }).$type<number[]>().notNull(),
+  enabled: integer({ mode: 'boolean' }).notNull(),
+  // On the device only: one ID for each scheduled weekday.
+  osNotificationIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+});
+
+/** Has one row for each entity while the ledger belongs to an account, and none before. */
+export const syncStates = sqliteTable('sync_states', {
+  entity: text().$type<EntityName>().primaryKey(),
+  epoch: text().notNull(),
+  /** The last version received. */
+  cursor: integer().notNull(),
+  lastPulledAt: integer(),
+});
+
+/** Settings are the one entity that lives in the key-value store. */
+export const entityTables = {
+  member: members,
+  ingredient: ingredients,
+  batch: batches,
+  serving: servings,
+  reminder: reminders,
+};
+
+export type TableEntityName = keyof typeof entityTables;
+
+export const tableEntityNames = Object.keys(entityTables) as TableEntityName[];

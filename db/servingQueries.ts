@@ -1,0 +1,41 @@
+import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+
+import type { TimeRange } from '../domain/days';
+import type { ServingWithDish } from '../domain/entities/serving';
+import { isInTimeRange } from './conditions';
+import { batches, servings } from './schema';
+import type { Database } from './store';
+
+/** Lists in time order. The join leaves out servings whose batch is deleted or has not arrived. */
+export function listServingsWhere(
+  database: Database,
+  condition: SQL | undefined,
+): Promise<ServingWithDish[]> {
+  return database
+    .select({
+      ...getTableColumns(servings),
+      dishName: batches.dishName,
+      portionUnit: batches.portionUnit,
+      batchType: batches.batchType,
+    })
+    .from(servings)
+    .innerJoin(batches, and(eq(batches.id, servings.batchId), isNull(batches.deletedAt)))
+    .where(and(isNull(servings.deletedAt), condition))
+    .orderBy(servings.servedAt);
+}
+
+export function listServings(database: Database, range: TimeRange): Promise<ServingWithDish[]> {
+  return listServingsWhere(database, isInTimeRange(servings.servedAt, range));
+}
+
+export function listBatchServings(database: Database, batchId: string): Promise<ServingWithDish[]> {
+  return listServingsWhere(database, eq(servings.batchId, batchId));
+}
+
+export async function findServing(
+  database: Database,
+  servingId: string,
+): Promise<ServingWithDish | null> {
+  const [serving] = await listServingsWhere(database, eq(servings.id, servingId));
+  return serving ?? null;
+}

@@ -1,0 +1,9 @@
+// Writes drizzle-kit's SQL files into one JSON module, because the app cannot read a directory.
+import { writeFileSync } from 'node:fs';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const migrations = readMigrationFiles({ migrationsFolder: 'db/migrations' }).map(migration =>
+  migration.sql.map(statement => statement.trim()),
+);
+writeFileSync('db/migrations/statements.json', `${JSON.stringify(migrations, null, 2)}\n`);
