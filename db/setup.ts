@@ -13,13 +13,24 @@ export interface SetupValues {
   member?: MemberFields;
 }
 
-/** Setup is complete once the ledger has a member, so a restored ledger skips it. */
+/**
+ * Setup is complete once the ledger has a member, so a restored ledger skips it. The default
+ * member has version 0, like everything else that the user did not enter.
+ */
 export async function completeSetup(
   store: LedgerStore,
-  { settings = {}, member = DEFAULT_MEMBER }: SetupValues,
+  { settings = {}, member }: SetupValues,
 ): Promise<void> {
-  await writeLedger(store, async (transaction, now) => ({
-    settings: [await buildSettingsRow(store, settings, now)],
-    member: [await buildMemberRow(transaction, store.generateId(), member, now)],
-  }));
+  await writeLedger(store, async (transaction, now) => {
+    const row = await buildMemberRow(
+      transaction,
+      store.generateId(),
+      member ?? DEFAULT_MEMBER,
+      now,
+    );
+    return {
+      settings: [await buildSettingsRow(store, settings, now)],
+      member: [member ? row : { ...row, updatedAt: 0 }],
+    };
+  });
 }

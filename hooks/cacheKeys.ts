@@ -1,0 +1,16 @@
+import type { TimeRange } from '../domain/days';
+
+/** Any change to the ledger invalidates every key that starts with `ledger`. */
+export const cacheKeys = {
+  ledgerStore: ['ledgerStore'],
+  ledger: ['ledger'],
+  settings: ['ledger', 'settings'],
+  members: ['ledger', 'members'],
+  ingredients: ['ledger', 'ingredients'],
+  openBatches: ['ledger', 'openBatches'],
+  cookedBatches: (range: TimeRange) => ['ledger', 'cookedBatches', range],
+  batch: (batchId: string) => ['ledger', 'batch', batchId],
+  servings: (range: TimeRange) => ['ledger', 'servings', range],
+  batchServings: (batchId: string) => ['ledger', 'batchServings', batchId],
+  serving: (servingId: string) => ['ledger', 'serving', servingId],
+} as const;

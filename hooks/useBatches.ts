@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  createBatch,
+  deleteBatch,
+  restoreBatch,
+  setBatchStatus,
+  updateBatch,
+  type BatchEdit,
+  type NewBatch,
+} from '../db/batches';
+import { findBatch, listCookedBatches, listOpenBatches } from '../db/batchQueries';
+import { getDayRange, type DayKey } from '../domain/days';
+import type { BatchStatus, StoredBatch } from '../domain/entities/batch';
+import { cacheKeys } from './cacheKeys';
+import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
+import { useLedgerQuery } from './useLedgerQuery';
+
+export function useBatch(batchId: string): UseQueryResult<StoredBatch | null> {
+  return useLedgerQuery(cacheKeys.batch(batchId), database => findBatch(database, batchId));
+}
+
+export function useOpenBatches(): UseQueryResult<StoredBatch[]> {
+  return useLedgerQuery(cacheKeys.openBatches, listOpenBatches);
+}
+
+export function useDayBatches(dayKey: DayKey): UseQueryResult<StoredBatch[]> {
+  const range = getDayRange(dayKey);
+  return useLedgerQuery(cacheKeys.cookedBatches(range), database =>
+    listCookedBatches(database, range),
+  );
+}
+
+export function useCreateBatch(): LedgerMutation<NewBatch, string> {
+  return useLedgerMutation(createBatch);
+}
+
+export function useUpdateBatch(): LedgerMutation<BatchEdit> {
+  return useLedgerMutation(updateBatch);
+}
+
+export function useSetBatchStatus(): LedgerMutation<{ batchId: string; status: BatchStatus }> {
+  return useLedgerMutation(setBatchStatus);
+}
+
+export function useDeleteBatch(): LedgerMutation<string> {
+  return useLedgerMutation(deleteBatch);
+}
+
+export function useRestoreBatch(): LedgerMutation<string> {
+  return useLedgerMutation(restoreBatch);
+}

@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  createIngredient,
+  deleteIngredient,
+  listIngredients,
+  saveCatalogPicks,
+  updateIngredient,
+  type IngredientFields,
+} from '../db/ingredients';
+import type { Ingredient } from '../domain/entities/ingredient';
+import { cacheKeys } from './cacheKeys';
+import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
+import { useLedgerQuery } from './useLedgerQuery';
+
+export function useIngredients(): UseQueryResult<Ingredient[]> {
+  return useLedgerQuery(cacheKeys.ingredients, listIngredients);
+}
+
+export function useSaveCatalogPicks(): LedgerMutation<Ingredient[]> {
+  return useLedgerMutation(saveCatalogPicks);
+}
+
+export function useCreateIngredient(): LedgerMutation<IngredientFields, Ingredient> {
+  return useLedgerMutation(createIngredient);
+}
+
+export function useUpdateIngredient(): LedgerMutation<{
+  ingredientId: string;
+  fields: Partial<IngredientFields>;
+}> {
+  return useLedgerMutation(updateIngredient);
+}
+
+export function useDeleteIngredient(): LedgerMutation<string> {
+  return useLedgerMutation(deleteIngredient);
+}

@@ -1,0 +1,11 @@
+import { updateSettings, type SettingsChanges } from '../db/settings';
+import { completeSetup, type SetupValues } from '../db/setup';
+import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
+
+export function useUpdateSettings(): LedgerMutation<SettingsChanges> {
+  return useLedgerMutation(updateSettings);
+}
+
+export function useCompleteSetup(): LedgerMutation<SetupValues> {
+  return useLedgerMutation(completeSetup);
+}
