@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { type TextColor, type TextVariant, Typography } from './Typography';
+
+interface ListRowProps {
+  title: string;
+  titleVariant?: TextVariant;
+  titleColor?: TextColor;
+  subtitle?: string;
+  /** Muted text at the end of the row, such as a setting's current value. */
+  value?: string;
+  leading?: ReactNode;
+  /** A badge or figure. It is part of the row's press target. */
+  trailing?: ReactNode;
+  /** A switch, stepper or button. It sits beside the press target, so each stays reachable. */
+  control?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  /** Defaults to `title`, `subtitle` and `value`. Pass it if `trailing` holds information. */
+  accessibilityLabel?: string;
+}
+
+const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch py-2.5';
+
+export function ListRow({
+  title,
+  titleVariant = 'bodyStrong',
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  control,
+  hasChevron = false,
+  onPress,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Typography variant={titleVariant} color={titleColor}>
+          {title}
+        </Typography>
+        {subtitle !== undefined && (
+          <Typography variant="caption" color="foreground-muted">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {value !== undefined && (
+        <Typography variant="secondary" color="foreground-muted" className="max-w-40 text-right">
+          {value}
+        </Typography>
+      )}
+      {trailing}
+      {hasChevron && <Icon glyph={ChevronRight} color="foreground-muted" size={18} />}
+    </>
+  );
+
+  return (
+    <View className="min-h-control flex-row items-center gap-3">
+      {onPress ? (
+        <Touchable label={accessibilityLabel} onPress={() => onPress()} className={CONTENT_CLASSES}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={CONTENT_CLASSES}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset, useTabBarClearance } from '../theme/layout';
+import { FormScrollView } from './FormScrollView';
+
+interface ScreenProps {
+  /** Stays above the scrolling content, usually a `TitleBar`. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard, usually a `FooterPanel`. */
+  footer?: ReactNode;
+  /** Pass false if a child is a virtualised list. It then sets its own padding. */
+  isScrollable?: boolean;
+  hasTabBar?: boolean;
+  children: ReactNode;
+}
+
+const FOOTER_GAP = 16;
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  hasTabBar = false,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+  const edgeClearance = useBottomInset() + FOOTER_GAP;
+  const paddingWithoutFooter = hasTabBar ? tabBarClearance : edgeClearance;
+
+  return (
+    // Edge-to-edge Android does not resize the window, so both platforms pad. The offset lets the
+    // keyboard cover the bottom inset, which the content has already left empty.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1 bg-background"
+    >
+      <View
+        className="flex-1"
+        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        {header}
+        {isScrollable ? (
+          <FormScrollView paddingBottom={footer ? FOOTER_GAP : paddingWithoutFooter}>
+            {children}
+          </FormScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

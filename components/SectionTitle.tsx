@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { LinkButton } from './LinkButton';
+import { Typography } from './Typography';
+
+interface SectionTitleProps {
+  title: string;
+  /** Muted text at the end of the line, such as a total. */
+  detail?: string;
+  action?: { label: string; onPress: () => void; accessibilityLabel?: string };
+}
+
+export function SectionTitle({ title, detail, action }: SectionTitleProps): ReactElement {
+  return (
+    <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <Typography role="heading" variant="heading" className="shrink py-2.5">
+        {title}
+      </Typography>
+      {detail !== undefined && (
+        <Typography variant="secondary" color="foreground-muted">
+          {detail}
+        </Typography>
+      )}
+      {action && <LinkButton {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from './Typography';
+
+interface TabTitleProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function TabTitle({ title, trailing }: TabTitleProps): ReactElement {
+  return (
+    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-page pb-1 pt-3">
+      <Typography role="heading" variant="title">
+        {title}
+      </Typography>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+const VARIANT_CLASSES = {
+  display: 'font-serif-bold text-display',
+  title: 'font-serif-bold text-title',
+  figure: 'font-serif-bold text-figure',
+  heading: 'font-serif-bold text-heading',
+  itemTitle: 'font-serif-semibold text-item',
+  body: 'font-sans-medium text-body',
+  bodyStrong: 'font-sans-semibold text-body',
+  bodyBold: 'font-sans-bold text-body',
+  secondary: 'font-sans-medium text-secondary',
+  secondaryStrong: 'font-sans-semibold text-secondary',
+  secondaryBold: 'font-sans-bold text-secondary',
+  caption: 'font-sans-medium text-caption',
+  captionStrong: 'font-sans-semibold text-caption',
+  captionBold: 'font-sans-bold text-caption',
+};
+
+const COLOR_CLASSES = {
+  foreground: 'text-foreground',
+  'foreground-muted': 'text-foreground-muted',
+  background: 'text-background',
+  primary: 'text-primary',
+  'on-primary': 'text-on-primary',
+  'on-avatar': 'text-on-avatar',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+export interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  /** Layout and alignment only. `variant` and `color` set the rest. */
+  className?: string;
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  ...textProps
+}: TypographyProps): ReactElement {
+  return (
+    <Text
+      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      {...textProps}
+    />
+  );
+}
