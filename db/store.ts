@@ -39,6 +39,7 @@ function createDatabase(execute: SqlExecutor['execute']): Database {
       // For `get`, drizzle expects the row itself, or undefined, although its type says array.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined, // This driver reads `casing` only from its third parameter.
     { casing: 'snake_case' },
   );
 }

@@ -47,8 +47,7 @@ function findKind(name: string): DishKind | undefined {
 }
 
 export interface DishDescription
-  extends Pick<Batch, 'dishName'>,
-    Partial<Pick<Batch, 'portionUnit' | 'batchType'>> {
+  extends Pick<Batch, 'dishName'>, Partial<Pick<Batch, 'portionUnit' | 'batchType'>> {
   lines?: readonly { name: string; grams: number }[];
 }
 
