@@ -6,7 +6,10 @@ import { isInTimeRange } from './conditions';
 import { batches, servings } from './schema';
 import type { Database } from './store';
 
-/** Lists in time order. The join leaves out servings whose batch is deleted or has not arrived. */
+/** A join on this leaves out servings whose batch is deleted or has not arrived. */
+export const isBatchOfServing = and(eq(batches.id, servings.batchId), isNull(batches.deletedAt));
+
+/** Lists in time order. */
 export function listServingsWhere(
   database: Database,
   condition: SQL | undefined,
@@ -19,7 +22,7 @@ export function listServingsWhere(
       batchType: batches.batchType,
     })
     .from(servings)
-    .innerJoin(batches, and(eq(batches.id, servings.batchId), isNull(batches.deletedAt)))
+    .innerJoin(batches, isBatchOfServing)
     .where(and(isNull(servings.deletedAt), condition))
     .orderBy(servings.servedAt);
 }
