@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import NameEmail, PositiveInt, SecretStr, field_validator
+from pydantic import BaseModel, FilePath, NameEmail, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -11,8 +11,21 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_MARKERS = ("change", "example", "secret", "password")
 
 
+class AppleSettings(BaseModel):
+    issuer_id: str
+    key_id: str
+    private_key_file: FilePath
+    root_certificate_file: FilePath
+
+
+class GoogleSettings(BaseModel):
+    service_account_file: FilePath
+
+
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True, env_nested_delimiter="__", hide_input_in_errors=True
+    )
 
     database_url: SecretStr
     database_pool_size: PositiveInt = 10
@@ -29,6 +42,11 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: NameEmail
+
+    application_id: str = "app.degchi"
+    plus_product_id: str = "plus"
+    apple: AppleSettings | None = None
+    google: GoogleSettings | None = None
 
     access_token_lifetime_seconds: PositiveInt = 15 * 60
     session_lifetime_days: PositiveInt = 180

@@ -5,10 +5,13 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
-from degchi import health, rate_limits  # noqa: F401
-from degchi.auth import dependencies  # noqa: F401
+from degchi import health
+from degchi.accounts.router import router as accounts_router
+from degchi.auth.router import router as auth_router
+from degchi.body_limit import BodyLimitMiddleware
 from degchi.config import Settings
 from degchi.database import create_database_engine
+from degchi.entitlements.router import router as entitlements_router
 from degchi.entitlements.stores.base import StoreClients
 from degchi.error_handlers import register_error_handlers
 from degchi.errors import describe_errors
@@ -37,5 +40,9 @@ def create_app(settings: Settings, store_clients: StoreClients) -> FastAPI:
     app.state.session_factory = async_sessionmaker(app.state.engine, expire_on_commit=False)
 
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     app.include_router(health.router)
+    app.include_router(auth_router)
+    app.include_router(accounts_router)
+    app.include_router(entitlements_router)
     return app

@@ -84,3 +84,12 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
+
+
+def prepare_database(database_url: str) -> None:
+    """Create and migrate the database. The lock lets the API, worker and beat start together."""
+    with connect_to_maintenance_database(database_url) as connection:
+        name = parse_database_url(database_url).database
+        connection.execute(text("SELECT pg_advisory_lock(hashtext(:name))"), {"name": name})
+        create_database_if_missing(database_url)
+        migrate_database(database_url)

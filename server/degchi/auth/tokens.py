@@ -26,6 +26,8 @@ class TokenType(StrEnum):
 class TokenClaims:
     user_id: UUID
     session_id: UUID
+    # Set only on a decoded access token.
+    expires_at: datetime | None = None
 
 
 def _encode_token(
@@ -54,4 +56,8 @@ def decode_token(settings: Settings, token_type: TokenType, token: str) -> Token
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+    return TokenClaims(
+        user_id=UUID(payload["sub"]),
+        session_id=UUID(payload["sid"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC) if "exp" in payload else None,
+    )

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.entitlements.models import Entitlement, EntitlementStatus
+from degchi.entitlements.schemas import EntitlementResponse, Plan
 
 # Covers the interval between `valid_until` and the recheck that finds the renewal.
 RENEWAL_GRACE_PERIOD = timedelta(minutes=15)
@@ -36,3 +37,21 @@ async def list_entitlements(session: AsyncSession, user_id: UUID) -> list[Entitl
 async def has_plus(session: AsyncSession, user_id: UUID) -> bool:
     entitlements = await list_entitlements(session, user_id)
     return EntitlementStatus.ACTIVE in map(get_effective_status, entitlements)
+
+
+async def summarize_entitlements(session: AsyncSession, user_id: UUID) -> EntitlementResponse:
+    """Describe the best entitlement of `user_id`, so an old purchase never hides an active one."""
+    entitlements = await list_entitlements(session, user_id)
+    for status in (EntitlementStatus.ACTIVE, EntitlementStatus.PENDING, EntitlementStatus.EXPIRED):
+        for entitlement in entitlements:
+            if get_effective_status(entitlement) is status:
+                return EntitlementResponse(
+                    plan=Plan.PLUS if status is EntitlementStatus.ACTIVE else Plan.FREE,
+                    status=status,
+                    valid_until=entitlement.valid_until,
+                    order_id=entitlement.order_id,
+                    store=entitlement.store,
+                )
+    return EntitlementResponse(
+        plan=Plan.FREE, status=EntitlementStatus.NONE, valid_until=None, order_id=None, store=None
+    )

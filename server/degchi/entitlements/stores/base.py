@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
+from degchi.entitlements.errors import StoreUnavailableError
 from degchi.entitlements.models import EntitlementStatus, Store
 
 
@@ -39,3 +40,9 @@ class StoreClient(Protocol):
 
 
 StoreClients = Mapping[Store, StoreClient]
+
+
+def get_store_client(clients: StoreClients, store: Store) -> StoreClient:
+    if store not in clients:
+        raise StoreUnavailableError(f"The server has no credentials for the {store} store.")
+    return clients[store]
