@@ -1,10 +1,10 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { RowFields } from '../domain/entities/fields';
 import type { Ingredient } from '../domain/entities/ingredient';
 import { requireRow } from '../domain/ledgerRules';
 import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
-import { ingredients } from './schema';
+import { batches, ingredients } from './schema';
 import type { Database, LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
 
@@ -12,6 +12,12 @@ export type IngredientFields = Omit<
   RowFields<Ingredient>,
   'source' | 'fdcId' | 'catalogId' | 'isApproximate'
 >;
+
+/** Unix times in milliseconds, by ingredient ID. */
+export type LastUsedTimes = Partial<Record<string, number>>;
+
+/** About two weeks of cooking. Older use does not count as recent. */
+const RECENT_BATCH_COUNT = 100;
 
 const MANUAL_SOURCE = {
   source: 'manual',
@@ -22,6 +28,21 @@ const MANUAL_SOURCE = {
 
 export function listIngredients(database: Database): Promise<Ingredient[]> {
   return database.select().from(ingredients).where(isNull(ingredients.deletedAt));
+}
+
+export async function getLastUsedTimes(database: Database): Promise<LastUsedTimes> {
+  const recentBatches = await database
+    .select({ cookedAt: batches.cookedAt, lines: batches.lines })
+    .from(batches)
+    .where(isNull(batches.deletedAt))
+    .orderBy(desc(batches.cookedAt))
+    .limit(RECENT_BATCH_COUNT);
+  // The last entry for an ID wins, so the newest batch goes last.
+  return Object.fromEntries(
+    recentBatches
+      .reverse()
+      .flatMap(({ cookedAt, lines }) => lines.map(line => [line.ingredientId, cookedAt])),
+  );
 }
 
 async function requireIngredient(database: Database, ingredientId: string): Promise<Ingredient> {

@@ -63,7 +63,7 @@ export const batches = sqliteTable(
   table => [
     index('batches_by_time').on(table.cookedAt),
     index('batches_by_remainder').on(table.batchType, table.status, table.remainingKatoris),
-    index('batches_by_dish').on(table.dishKey, table.cookedAt),
+    index('batches_by_dish').on(table.dishKey, table.batchType, table.cookedAt),
   ],
 );
 
