@@ -1,5 +1,8 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
+/** iOS keeps at most this many pending triggers, and silently drops the rest. */
+export const MAX_PENDING_TRIGGERS = 64;
+
 export interface WeeklyTrigger {
   /** Scheduling an ID that is already pending replaces that trigger. */
   id: string;
@@ -10,10 +13,12 @@ export interface WeeklyTrigger {
 }
 
 export interface Notifications {
+  /** Android also reports `denied` before the user has been asked, so always request as well. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
   listTriggerIds(): Promise<string[]>;
+  /** Rejects if `firstFireAt` is not in the future. */
   scheduleWeeklyTrigger(trigger: WeeklyTrigger): Promise<void>;
   cancelTriggers(triggerIds: string[]): Promise<void>;
   /** Also reports the press that launched the app. Returns the unsubscribe function. */

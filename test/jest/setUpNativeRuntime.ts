@@ -1,6 +1,7 @@
 import 'react-native-css-interop/dist/runtime/components';
 
 import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
@@ -14,6 +15,14 @@ jest.mock(
 setUpTests();
 injectData(require(process.env.COMPILED_STYLES_PATH));
 configure({ asyncUtilTimeout: 15_000 });
+
+// The query cache's eviction timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
 
 // The dropdown opens only after its anchor has been measured.
 MockNativeMethods.measureInWindow.mockImplementation(callback => callback(20, 100, 350, 50));

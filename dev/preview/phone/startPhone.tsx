@@ -1,0 +1,41 @@
+import '../../../global.css';
+import './phone.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../../App';
+import type { Services } from '../../../services/services';
+import { unavailableBilling } from '../../../services/unavailableBilling';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileSharing } from './browserFileSharing';
+import { openBrowserSqlExecutor } from './browserSqlExecutor';
+import { loadFonts } from '../loadFonts';
+import { PhoneControls } from './phoneControls';
+import { browserKeychain, browserKeyValueStore } from './storage';
+import { showSystemBars } from './systemBars';
+
+function createBrowserServices(phone: PhoneControls): Services {
+  return {
+    apiUrl: `${location.origin}/api`,
+    billing: unavailableBilling,
+    connectivity: phone.connectivity,
+    crashReporter: { reportError: error => console.error(error) },
+    DateTimePicker: BrowserDateTimePicker,
+    deviceLocale: { getRegion: () => new Intl.Locale(navigator.language).region ?? 'IN' },
+    fileSharing: browserFileSharing,
+    generateId: () => crypto.randomUUID(),
+    hideSplashScreen: async () => document.getElementById('splash')?.remove(),
+    keychain: browserKeychain,
+    keyValueStore: browserKeyValueStore,
+    notifications: phone.notifications,
+    openSqlExecutor: openBrowserSqlExecutor,
+  };
+}
+
+export async function startPhone(container: HTMLElement): Promise<void> {
+  window.phone = new PhoneControls();
+  window.parent.postMessage('phoneStarted', location.origin);
+  await loadFonts();
+  showSystemBars();
+  createRoot(container).render(<App services={createBrowserServices(window.phone)} />);
+}

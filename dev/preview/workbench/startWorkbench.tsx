@@ -1,0 +1,12 @@
+import './workbench.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { loadFonts } from '../loadFonts';
+import { Workbench } from './Workbench';
+
+export async function startWorkbench(container: HTMLElement): Promise<void> {
+  await loadFonts();
+  document.getElementById('splash')?.remove();
+  createRoot(container).render(<Workbench />);
+}
