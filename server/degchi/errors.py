@@ -32,6 +32,8 @@ class ErrorCode(StrEnum):
     PURCHASE_OWNED_BY_ANOTHER_ACCOUNT = "purchase_owned_by_another_account"
     STORE_UNAVAILABLE = "store_unavailable"
 
+    EPOCH_MISMATCH = "epoch_mismatch"
+
 
 class ErrorResponse(CamelModel):
     code: ErrorCode

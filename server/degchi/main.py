@@ -15,6 +15,8 @@ from degchi.entitlements.router import router as entitlements_router
 from degchi.entitlements.stores.base import StoreClients
 from degchi.error_handlers import register_error_handlers
 from degchi.errors import describe_errors
+from degchi.exports.router import router as exports_router
+from degchi.sync.router import router as sync_router
 
 
 @asynccontextmanager
@@ -45,4 +47,6 @@ def create_app(settings: Settings, store_clients: StoreClients) -> FastAPI:
     app.include_router(auth_router)
     app.include_router(accounts_router)
     app.include_router(entitlements_router)
+    app.include_router(sync_router)
+    app.include_router(exports_router)
     return app
