@@ -7,11 +7,13 @@ from degchi.broker import delete_consumed_messages, get_broker_url
 from degchi.config import Settings
 from degchi.entitlements.stores.base import StoreClients
 from degchi.entitlements.tasks import recheck_entitlements
+from degchi.exports.tasks import delete_expired_exports
 from degchi.jobs import Job, run_job
 
 JOB_INTERVALS: dict[Job, timedelta] = {
     recheck_entitlements: timedelta(minutes=1),
     delete_expired_auth_rows: timedelta(minutes=10),
+    delete_expired_exports: timedelta(minutes=10),
     delete_consumed_messages: timedelta(hours=1),
 }
 

@@ -11,6 +11,7 @@ from degchi.accounts.models import User
 from degchi.auth.codes import CodeContext, consume_code, delete_codes
 from degchi.config import Settings
 from degchi.rate_limits import delete_counters
+from degchi.sync.signals import notify_user_changed
 
 
 async def get_or_create_user(session: AsyncSession, email: str) -> User:
@@ -30,6 +31,7 @@ async def delete_user(session: AsyncSession, settings: Settings, user: User) -> 
     await delete_counters(session, settings, user.email)
     await delete_counters(session, settings, str(user.id))
     await session.execute(delete(User).filter_by(id=user.id))
+    await notify_user_changed(session, user.id)
     # Files go before the commit: if their removal fails, the account remains and can retry.
     with suppress(FileNotFoundError):
         await asyncio.to_thread(shutil.rmtree, get_user_directory(settings, user.id))

@@ -1,10 +1,9 @@
 """The WebSocket that signals a change of the user's version. It never carries rows."""
 
 import asyncio
-import time
 from contextlib import suppress
+from datetime import UTC, datetime
 
-import jwt
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import InterfaceError, OperationalError
@@ -53,8 +52,8 @@ async def _wait_for_disconnect(socket: WebSocket) -> None:
 async def _stream_signals(socket: WebSocket) -> None:
     access_token = await _receive_access_token(socket)
     claims = decode_token(socket.app.state.settings, TokenType.ACCESS, access_token)
-    # `decode_token` has verified the signature.
-    expires_at = jwt.decode(access_token, options={"verify_signature": False})["exp"]
+    if claims.expires_at is None:
+        raise InvalidTokenError
 
     with socket.app.state.change_listener.subscribe(claims.user_id) as change:
         disconnect = asyncio.create_task(_wait_for_disconnect(socket))
@@ -64,7 +63,8 @@ async def _stream_signals(socket: WebSocket) -> None:
                 change.clear()
                 signal = await _read_signal(socket, access_token)
                 await socket.send_text(signal.model_dump_json())
-                await asyncio.wait_for(change.wait(), expires_at - time.time())
+                token_lifetime = claims.expires_at - datetime.now(UTC)
+                await asyncio.wait_for(change.wait(), token_lifetime.total_seconds())
         except TimeoutError:
             raise InvalidTokenError from None
         finally:

@@ -15,7 +15,6 @@ from degchi.sync.live import serve_socket
 from degchi.sync.pull import read_page_json, read_sync_state, summarize_backup
 from degchi.sync.push import apply_push
 from degchi.sync.schemas import (
-    MAX_PUSH_BYTES,
     BackupSummary,
     PullResponse,
     PushRequest,
@@ -55,7 +54,7 @@ async def pull_rows(
     return Response(page_json, media_type="application/json")
 
 
-@router.post("/push", max_body_size=MAX_PUSH_BYTES, responses=describe_errors(EpochMismatchError))
+@router.post("/push", responses=describe_errors(EpochMismatchError))
 async def push_ops(session: DatabaseSession, user: PlusUser, request: PushRequest) -> PushResponse:
     """Apply the valid ops in one transaction and list the invalid ones. Safe to repeat."""
     return await apply_push(session, user.id, request)

@@ -15,7 +15,6 @@ from degchi.sync.entities import EntityName
 from degchi.sync.fields import Timestamp
 
 MAX_OPS_PER_PUSH = 500
-MAX_PUSH_BYTES = 5 * 1024 * 1024
 
 RowT = TypeVar("RowT", bound=rows.SyncedRow)
 

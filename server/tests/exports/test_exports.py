@@ -9,7 +9,9 @@ import pytest
 
 from degchi.database import Base
 from degchi.exports import archive
-from degchi.exports.service import EXPORT_LIFETIME, MAX_EXPORTS_PER_HOUR, delete_expired_archives
+from degchi.exports.service import EXPORT_LIFETIME, MAX_EXPORTS_PER_HOUR
+from degchi.exports.tasks import delete_expired_exports
+from degchi.jobs import run_job
 from degchi.sync.entities import ENTITIES
 from tests.sync.ops import ROW_FIELDS, SyncClient, build_op
 
@@ -108,7 +110,7 @@ def test_only_expired_archives_are_deleted(client, free_user, settings):
     expire_archives(settings)
     current_url = create_export_url(client, free_user)
 
-    delete_expired_archives(settings)
+    run_job(delete_expired_exports, settings, store_clients={})
 
     assert len(list_archives(settings)) == 1
     assert client.get(current_url, headers=free_user.headers).status_code == 200

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from degchi.sync.schemas import MAX_OPS_PER_PUSH, MAX_PUSH_BYTES
+from degchi.body_limit import MAX_BODY_BYTES
+from degchi.sync.schemas import MAX_OPS_PER_PUSH
 from tests.sync.ops import LINE, build_op, format_timestamp
 
 INVALID_OPS = {
@@ -78,7 +79,7 @@ def test_too_many_ops_are_refused(phone):
 
 
 def test_an_oversized_body_is_refused(phone):
-    response = phone.push(build_op(), "x" * MAX_PUSH_BYTES)
+    response = phone.push(build_op(), "x" * MAX_BODY_BYTES)
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
     assert phone.list_rows() == []
