@@ -13,6 +13,8 @@ interface ScreenProps {
   /** Pass false if a child is a virtualised list. It then sets its own padding. */
   isScrollable?: boolean;
   hasTabBar?: boolean;
+  /** For artwork that reaches the top edge. */
+  isUnderStatusBar?: boolean;
   children: ReactNode;
 }
 
@@ -23,9 +25,11 @@ export function Screen({
   footer,
   isScrollable = true,
   hasTabBar = false,
+  isUnderStatusBar = false,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingTop = isUnderStatusBar ? 0 : insets.top;
   const tabBarClearance = useTabBarClearance();
   const edgeClearance = useBottomInset() + FOOTER_GAP;
   const paddingWithoutFooter = hasTabBar ? tabBarClearance : edgeClearance;
@@ -40,7 +44,7 @@ export function Screen({
     >
       <View
         className="flex-1"
-        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+        style={{ paddingTop, paddingLeft: insets.left, paddingRight: insets.right }}
       >
         {header}
         {isScrollable ? (

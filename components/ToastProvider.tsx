@@ -53,7 +53,7 @@ function ToastMessage({ type, text1, props, isVisible, hide }: ToastMessageProps
       className="mx-page min-h-control flex-row items-center gap-2.5 self-stretch rounded-field bg-foreground px-4"
       style={[elevation.floating, { marginBottom }]}
     >
-      <Icon glyph={type === 'error' ? CircleAlert : CircleCheck} color="background" size={18} />
+      <Icon glyph={type === 'danger' ? CircleAlert : CircleCheck} color="background" size={18} />
       <Typography variant="secondary" color="background" className="flex-1 py-3">
         {text1}
       </Typography>
@@ -73,7 +73,7 @@ function ToastMessage({ type, text1, props, isVisible, hide }: ToastMessageProps
 
 const toastConfig: ToastConfig = {
   success: params => <ToastMessage {...params} />,
-  error: params => <ToastMessage {...params} />,
+  danger: params => <ToastMessage {...params} />,
 };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

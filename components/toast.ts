@@ -2,7 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
-  tone?: 'success' | 'error';
+  message: string;
+  tone?: 'success' | 'danger';
   action?: { label: string; onPress: () => void };
 }
 
@@ -10,7 +11,7 @@ const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 7_000;
 
 /** An open sheet covers the toast, so a sheet shows its own errors inline. */
-export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
+export function showToast({ message, tone = 'success', action }: ToastOptions): void {
   Toast.show({
     type: tone,
     text1: message,

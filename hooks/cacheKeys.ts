@@ -8,6 +8,7 @@ export const cacheKeys = {
   members: ['ledger', 'members'],
   ingredients: ['ledger', 'ingredients'],
   openBatches: ['ledger', 'openBatches'],
+  dayOverview: (range: TimeRange) => ['ledger', 'dayOverview', range],
   cookedBatches: (range: TimeRange) => ['ledger', 'cookedBatches', range],
   batch: (batchId: string) => ['ledger', 'batch', batchId],
   servings: (range: TimeRange) => ['ledger', 'servings', range],

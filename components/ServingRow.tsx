@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { getDayKey } from '../domain/days';
+import type { ServingWithDish } from '../domain/entities/serving';
+import { findServingMember, getMemberLabel } from '../domain/labels';
+import { useFormats } from '../hooks/useFormats';
+import { useAllMembers } from '../hooks/useMembers';
+import { KcalAmount } from './KcalAmount';
+import { ListRow } from './ListRow';
+import { MemberAvatar } from './MemberAvatar';
+
+interface ServingRowProps {
+  serving: ServingWithDish;
+  /** `member` is for a list of one dish's servings, where the dish name would repeat. */
+  titleField?: 'dish' | 'member';
+  /** For a list that spans days: servings from any other day than this one show their date. */
+  todayKey?: string;
+  onPress: () => void;
+}
+
+export function ServingRow({
+  serving,
+  titleField = 'dish',
+  todayKey,
+  onPress,
+}: ServingRowProps): ReactElement {
+  const formats = useFormats();
+  const member = findServingMember(useAllMembers(), serving.memberId);
+  const memberLabel = getMemberLabel(member);
+  const isDishTitle = titleField === 'dish';
+  const title = isDishTitle ? serving.dishName : memberLabel;
+  const hasDate = todayKey !== undefined && getDayKey(serving.servedAt) !== todayKey;
+  const details = [
+    isDishTitle && memberLabel,
+    // A standalone batch always has one piece for each member, which says nothing about the food.
+    serving.batchType === 'cooked' && formats.formatPortions(serving.katoris, serving.portionUnit),
+    hasDate
+      ? formats.formatDayAndTime(serving.servedAt, todayKey)
+      : formats.formatTime(serving.servedAt),
+  ].filter(Boolean);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={details.join(' · ')}
+      leading={<MemberAvatar member={member} />}
+      trailing={<KcalAmount kcal={serving.kcal} />}
+      accessibilityLabel={[title, ...details, `${formats.formatInteger(serving.kcal)} kcal`].join(', ')}
+      onPress={onPress}
+    />
+  );
+}

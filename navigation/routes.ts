@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DayKey } from '../domain/days';
+
+export type TabRoutes = {
+  /** Without `dayKey`, the screen follows the current date. */
+  Today: { dayKey?: DayKey } | undefined;
+  Ledger: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Setup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  BatchEditor:
+    | { batchId?: string; sourceBatchId?: string; templateId?: string; dayKey?: DayKey }
+    | undefined;
+  BatchDetail: { batchId: string };
+  LogServing: { batchId?: string; dayKey?: DayKey } | undefined;
+  ServingDetail: { servingId: string };
+  MemberEditor: { memberId?: string } | undefined;
+  Ingredients: undefined;
+  Reminders: undefined;
+  Export: undefined;
+  Upgrade: undefined;
+};
+
+export type StackRouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabRouteProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()` everywhere. */
+    interface RootParamList extends StackRoutes {}
+  }
+}

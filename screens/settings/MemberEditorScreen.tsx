@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { FooterPanel } from '../../components/FooterPanel';
+import { MedicalNotice } from '../../components/MedicalNotice';
+import { MemberAvatar } from '../../components/MemberAvatar';
+import { Screen } from '../../components/Screen';
+import { TitleBar } from '../../components/TitleBar';
+import { Typography } from '../../components/Typography';
+import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
+import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
+import { useAllMembers, useCreateMember, useUpdateMember } from '../../hooks/useMembers';
+import { useSettings } from '../../hooks/useSettings';
+import type { StackRouteProps } from '../../navigation/routes';
+import { MemberFormFields } from './MemberFormFields';
+import { RemoveMemberButton } from './RemoveMemberButton';
+import { useMemberForm } from './useMemberForm';
+
+export function MemberEditorScreen({
+  navigation,
+  route,
+}: StackRouteProps<'MemberEditor'>): ReactElement {
+  const member = useAllMembers().find(({ id }) => id === route.params?.memberId);
+  const form = useMemberForm(useSettings().locale, member);
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const creation = useCreateMember();
+  const update = useUpdateMember();
+  // Stays true after a success, so a press during the closing transition cannot save again.
+  const isSaving = [creation, update].some(({ isPending, isSuccess }) => isPending || isSuccess);
+
+  function closeScreen(): void {
+    guard.allowExit();
+    navigation.goBack();
+  }
+
+  const saveMember = form.handleSubmit(fields => {
+    if (isSaving) {
+      return;
+    }
+    if (member) {
+      update.mutate({ memberId: member.id, fields }, { onSuccess: closeScreen });
+    } else {
+      creation.mutate(fields, { onSuccess: closeScreen });
+    }
+  });
+
+  return (
+    <Screen
+      header={<TitleBar title={member ? 'Edit member' : 'New member'} exit="close" />}
+      footer={
+        <FooterPanel>
+          <Button label="Save member" isPending={isSaving} onPress={saveMember} />
+          <MedicalNotice />
+        </FooterPanel>
+      }
+    >
+      {member && (
+        <View className="items-center">
+          <MemberAvatar member={member} size="large" />
+        </View>
+      )}
+      <MemberFormFields form={form} onSubmit={saveMember} />
+      {member && (
+        <>
+          <Typography variant="caption" color="foreground-muted" className="text-center">
+            New targets count from today. Earlier days keep theirs.
+          </Typography>
+          <RemoveMemberButton member={member} onRemoved={closeScreen} />
+        </>
+      )}
+      <UnsavedChangesSheet guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { DividedList } from '../../components/DividedList';
+import { FooterPanel } from '../../components/FooterPanel';
+import { MedicalNotice } from '../../components/MedicalNotice';
+import { Screen } from '../../components/Screen';
+import type { MemberFields } from '../../domain/entities/member';
+import { getRegionLocale } from '../../domain/entities/settings';
+import { useSettings } from '../../hooks/useSettings';
+import { useCompleteSetup } from '../../hooks/useSettingsMutations';
+import type { StackRouteProps } from '../../navigation/routes';
+import { isValidKatoriMl, KatoriSizePicker } from '../settings/KatoriSizePicker';
+import { MemberFormFields } from '../settings/MemberFormFields';
+import { RegionRow } from '../settings/RegionRow';
+import { useMemberForm } from '../settings/useMemberForm';
+import { RegionPreview } from './RegionPreview';
+import { SetupHeader } from './SetupHeader';
+import { SetupStep } from './SetupStep';
+
+const STEPS = ['region', 'katori', 'member'] as const;
+
+export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElement {
+  const settings = useSettings();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [region, setRegion] = useState(settings.region);
+  const [katoriMl, setKatoriMl] = useState<number | null>(settings.katoriMl);
+  const memberForm = useMemberForm(getRegionLocale(region));
+  const completion = useCompleteSetup();
+  const isSaving = completion.isPending || completion.isSuccess;
+  const step = STEPS[stepIndex];
+
+  // Going back returns to the previous step before it leaves the screen.
+  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+
+  /** Saving the first member makes the root navigator replace this screen with Today. */
+  function saveSetup(member?: MemberFields): void {
+    if (!isSaving) {
+      const validKatoriMl = isValidKatoriMl(katoriMl) ? katoriMl : undefined;
+      completion.mutate({ settings: { region, katoriMl: validKatoriMl }, member });
+    }
+  }
+  const submitMember = memberForm.handleSubmit(member => saveSetup(member));
+
+  return (
+    <Screen
+      header={
+        <SetupHeader
+          stepIndex={stepIndex}
+          stepCount={STEPS.length}
+          onBack={navigation.goBack}
+          onSkip={saveSetup}
+        />
+      }
+      footer={
+        <FooterPanel isPlain>
+          {step === 'member' ? (
+            <>
+              <MedicalNotice />
+              <Button label="Start cooking" isPending={isSaving} onPress={submitMember} />
+            </>
+          ) : (
+            <Button
+              label="Continue"
+              isDisabled={step === 'katori' && !isValidKatoriMl(katoriMl)}
+              onPress={() => setStepIndex(stepIndex + 1)}
+            />
+          )}
+        </FooterPanel>
+      }
+    >
+      {step === 'region' && (
+        <SetupStep
+          question="Where do you cook?"
+          explanation="This sets the size of a cup, and how dates and numbers are written."
+        >
+          <RegionPreview region={region} />
+          <DividedList>
+            <RegionRow region={region} onChange={setRegion} />
+          </DividedList>
+        </SetupStep>
+      )}
+      {step === 'katori' && (
+        <SetupStep
+          question="How big is your katori?"
+          explanation="Fill it with water and pour it into a measuring cup. You can change this later."
+        >
+          <KatoriSizePicker value={katoriMl} onChange={setKatoriMl} />
+        </SetupStep>
+      )}
+      {step === 'member' && (
+        <SetupStep
+          question="Who’s eating?"
+          explanation="Start with one person. You can add others in Settings."
+        >
+          <MemberFormFields form={memberForm} onSubmit={submitMember} />
+        </SetupStep>
+      )}
+    </Screen>
+  );
+}

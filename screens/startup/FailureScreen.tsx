@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyMessage } from '../../components/EmptyMessage';
+import { Screen } from '../../components/Screen';
+import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
+
+interface FailureScreenProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+/** Needs neither the ledger nor the navigator, since either may be what failed. */
+export function FailureScreen({ title, message, onRetry }: FailureScreenProps): ReactElement {
+  useHideSplashScreen();
+  return (
+    <Screen>
+      <View className="grow justify-center">
+        <EmptyMessage title={title} message={message} />
+      </View>
+      <Button label="Try again" onPress={onRetry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { MedicalNotice } from '../../components/MedicalNotice';
+import type { DayKey } from '../../domain/days';
+import type { DayOverview } from '../../hooks/useDayOverview';
+import { BatchSection } from './BatchSection';
+import { MainActions } from './MainActions';
+import { NothingCooked } from './NothingCooked';
+import { ServingSection } from './ServingSection';
+
+interface DayContentProps {
+  overview: DayOverview;
+  todayKey: DayKey;
+}
+
+export function DayContent({ overview, todayKey }: DayContentProps): ReactElement {
+  const { dayKey, cookedBatches, olderOpenBatches, servings } = overview;
+  const isToday = dayKey === todayKey;
+  const batches = [...cookedBatches, ...olderOpenBatches];
+  const hasEntries = batches.length > 0 || servings.length > 0;
+
+  return (
+    <>
+      {cookedBatches.length === 0 && <NothingCooked isToday={isToday} isCompact={hasEntries} />}
+      <MainActions dayKey={dayKey} />
+      <BatchSection batches={batches} dayKey={dayKey} todayKey={todayKey} />
+      {hasEntries && <ServingSection servings={servings} isToday={isToday} />}
+      <MedicalNotice />
+    </>
+  );
+}

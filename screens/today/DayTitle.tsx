@@ -1,0 +1,51 @@
+import { format } from 'date-fns/format';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { useServices } from '../../contexts/ServicesContext';
+import { getDayKey, getDayStart, shiftDayKey } from '../../domain/days';
+import { useFormats } from '../../hooks/useFormats';
+import type { ViewedDay } from './useViewedDay';
+
+export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactElement {
+  const { DateTimePicker } = useServices();
+  const { formatLongDate, formatRelativeDay } = useFormats();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dateText = formatLongDate(dayKey, todayKey);
+  const isRecent = dayKey >= shiftDayKey(todayKey, -1);
+  const title = isRecent ? formatRelativeDay(dayKey, todayKey) : format(getDayStart(dayKey), 'EEEE');
+
+  return (
+    <>
+      <Touchable
+        label={`Pick a date. Showing ${dateText}`}
+        onPress={() => setIsPickerOpen(true)}
+        className="shrink"
+      >
+        <View className="flex-row items-center gap-1">
+          <Typography variant="secondary" color="foreground-muted" className="shrink">
+            {dateText}
+          </Typography>
+          <Icon glyph={ChevronDown} color="foreground-muted" size={15} />
+        </View>
+        <Typography variant="title">{title}</Typography>
+      </Touchable>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          value={getDayStart(dayKey)}
+          maximumDate={new Date()}
+          onConfirm={date => {
+            setIsPickerOpen(false);
+            selectDay(getDayKey(date));
+          }}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

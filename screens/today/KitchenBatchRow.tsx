@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DishArtwork } from '../../components/artwork/DishArtwork';
+import { Badge } from '../../components/Badge';
+import { BatchStatusBadge, describeBatchStatus } from '../../components/BatchStatusBadge';
+import { Button } from '../../components/Button';
+import { RemainingBar } from '../../components/RemainingBar';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { type DayKey, getAgeInDays, getDayKey } from '../../domain/days';
+import { getDishKind } from '../../domain/dishKind';
+import type { StoredBatch } from '../../domain/entities/batch';
+import { pluralizeNoun } from '../../domain/formats';
+import { getPortionNutrients } from '../../domain/nutrition';
+import { getBatchStatus } from '../../domain/portions';
+import { useFormats } from '../../hooks/useFormats';
+import { type ClosedStatus, StaleBatchActions } from './StaleBatchActions';
+
+/** A batch that is still open after this many days has probably gone without being logged. */
+const STALE_AGE_DAYS = 2;
+
+interface KitchenBatchRowProps {
+  batch: StoredBatch;
+  dayKey: DayKey;
+  todayKey: DayKey;
+  onClose: (status: ClosedStatus) => void;
+}
+
+export function KitchenBatchRow({
+  batch,
+  dayKey,
+  todayKey,
+  onClose,
+}: KitchenBatchRowProps): ReactElement {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const isOpen = getBatchStatus(batch) === 'open';
+  const ageInDays = getAgeInDays(batch.cookedAt, todayKey);
+  const ageText = isOpen && ageInDays > 0 && `${ageInDays} ${pluralizeNoun(ageInDays, 'day')} old`;
+  const statusText = describeBatchStatus(batch, formats);
+  const details = [
+    getDayKey(batch.cookedAt) === dayKey && formats.formatTime(batch.cookedAt),
+    `${formats.formatInteger(getPortionNutrients(batch).kcal)} kcal a ${batch.portionUnit}`,
+  ].filter(Boolean);
+
+  return (
+    <View>
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          label={[batch.dishName, ageText, ...details, statusText].filter(Boolean).join(', ')}
+          onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+          className="flex-1 flex-row items-center gap-3 py-3"
+        >
+          <DishArtwork kind={getDishKind(batch)} size={54} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Typography variant="itemTitle" className="shrink">
+                {batch.dishName}
+              </Typography>
+              {ageText && (
+                <Badge label={ageText} tone={ageInDays >= STALE_AGE_DAYS ? 'warning' : 'neutral'} />
+              )}
+            </View>
+            <Typography variant="caption" color="foreground-muted">
+              {details.join(' · ')}
+            </Typography>
+            {isOpen && (
+              <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+                <RemainingBar batch={batch} />
+                <Typography variant="captionBold">{statusText}</Typography>
+              </View>
+            )}
+          </View>
+          {!isOpen && <BatchStatusBadge batch={batch} />}
+        </Touchable>
+        {isOpen && (
+          <Button
+            label="Serve"
+            accessibilityLabel={`Serve ${batch.dishName}`}
+            variant="tonal"
+            size="small"
+            onPress={() => navigation.navigate('LogServing', { batchId: batch.id, dayKey })}
+          />
+        )}
+      </View>
+      {isOpen && ageInDays > STALE_AGE_DAYS && (
+        <StaleBatchActions dishName={batch.dishName} onClose={onClose} />
+      )}
+    </View>
+  );
+}

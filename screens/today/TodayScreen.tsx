@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { listMemberIntakes } from '../../domain/memberIntake';
+import { useDayOverview } from '../../hooks/useDayOverview';
+import { useActiveMembers } from '../../hooks/useMembers';
+import type { TabRouteProps } from '../../navigation/routes';
+import { DayContent } from './DayContent';
+import { DayStrip } from './DayStrip';
+import { DayTitle } from './DayTitle';
+import { MemberCards } from './MemberCards';
+import { MemberSwitcher } from './MemberSwitcher';
+import { useMemberPager } from './useMemberPager';
+import { useViewedDay } from './useViewedDay';
+
+export function TodayScreen(routeProps: TabRouteProps<'Today'>): ReactElement {
+  const viewedDay = useViewedDay(routeProps);
+  const members = useActiveMembers();
+  const pager = useMemberPager(members.length);
+  const query = useDayOverview(viewedDay.dayKey);
+  const intakes = query.data ? listMemberIntakes(members, query.data.servings, query.data.dayKey) : [];
+
+  return (
+    <Screen hasTabBar>
+      <View className="-mb-1 flex-row items-center gap-3 pt-1">
+        <DayTitle {...viewedDay} />
+        {intakes.length > 1 && (
+          <MemberSwitcher
+            intakes={intakes}
+            selectedIndex={pager.selectedIndex}
+            onSelect={pager.selectMember}
+          />
+        )}
+      </View>
+      <DayStrip {...viewedDay} />
+      <QueryContent query={query}>
+        {overview => (
+          <>
+            <MemberCards
+              intakes={intakes}
+              isToday={overview.dayKey === viewedDay.todayKey}
+              pager={pager}
+            />
+            <DayContent overview={overview} todayKey={viewedDay.todayKey} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
