@@ -23,15 +23,26 @@ interface DateTimeSheetProps {
 }
 
 /** Edits the day and the time separately, since Android has no combined picker. */
-export function DateTimeSheet({ value, onChange, ...sheetProps }: DateTimeSheetProps): ReactElement {
+export function DateTimeSheet({
+  value,
+  onChange,
+  ...sheetProps
+}: DateTimeSheetProps): ReactElement {
   const { DateTimePicker } = useServices();
   const { formatRelativeDay, formatTime } = useFormats();
   const todayKey = useTodayKey();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
 
   function applyPickedValue(picked: Date): void {
-    const time = { hours: picked.getHours(), minutes: picked.getMinutes(), seconds: 0, milliseconds: 0 };
-    onChange(pickerMode === 'date' ? moveToDay(value, getDayKey(picked)) : set(value, time).getTime());
+    const time = {
+      hours: picked.getHours(),
+      minutes: picked.getMinutes(),
+      seconds: 0,
+      milliseconds: 0,
+    };
+    onChange(
+      pickerMode === 'date' ? moveToDay(value, getDayKey(picked)) : set(value, time).getTime(),
+    );
     setPickerMode(null);
   }
 

@@ -1,4 +1,11 @@
-import { type ComponentRef, createContext, type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 import { type FocusEvent, type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 /** Leaves room for the error text under a field. */

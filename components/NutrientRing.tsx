@@ -64,7 +64,10 @@ export function NutrientRing({
           {figure}
         </ProgressRing>
       ) : (
-        <View className="items-center justify-center" style={{ width: ring.size, height: ring.size }}>
+        <View
+          className="items-center justify-center"
+          style={{ width: ring.size, height: ring.size }}
+        >
           {figure}
         </View>
       )}

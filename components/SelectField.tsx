@@ -116,7 +116,11 @@ export function SelectField<Value extends string>({
         renderRightIcon={() => null}
         autoScroll={false}
         inverted={false}
-        flatListProps={{ role: 'radiogroup', 'aria-label': label, initialNumToRender: items.length }}
+        flatListProps={{
+          role: 'radiogroup',
+          'aria-label': label,
+          initialNumToRender: items.length,
+        }}
         activeColor={palette['surface-muted']}
         backgroundColor={`${palette.scrim}80`}
         style={styles.anchor}

@@ -45,7 +45,9 @@ export function ServingRow({
       subtitle={details.join(' · ')}
       leading={<MemberAvatar member={member} />}
       trailing={<KcalAmount kcal={serving.kcal} />}
-      accessibilityLabel={[title, ...details, `${formats.formatInteger(serving.kcal)} kcal`].join(', ')}
+      accessibilityLabel={[title, ...details, `${formats.formatInteger(serving.kcal)} kcal`].join(
+        ', ',
+      )}
       onPress={onPress}
     />
   );

@@ -70,7 +70,8 @@ export function Stepper({
   const { variant, characterWidth, buttonClass } = SIZES[size];
 
   // Text such as "1." stays as typed, unless the value has since been changed from outside.
-  const isTypedTextCurrent = typedText !== null && [null, value].includes(parseNumber(typedText, locale));
+  const isTypedTextCurrent =
+    typedText !== null && [null, value].includes(parseNumber(typedText, locale));
   const valueText = value === null ? '' : formatInputNumber(value);
   const text = isTypedTextCurrent ? typedText : valueText;
   const stepCount = (value ?? 0) / step;

@@ -28,6 +28,8 @@ export function searchRegions(query: string): Region[] {
     [normalizeText(name), ...(ALIASES[code] ?? [])].some(text => text.startsWith(term));
   return [
     ...REGIONS.filter(isPrefixMatch),
-    ...REGIONS.filter(region => !isPrefixMatch(region) && normalizeText(region.name).includes(term)),
+    ...REGIONS.filter(
+      region => !isPrefixMatch(region) && normalizeText(region.name).includes(term),
+    ),
   ];
 }

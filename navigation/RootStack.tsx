@@ -23,7 +23,9 @@ export function RootStack(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
           {/* Forms slide up but are not native modals, which on iOS would cover the toast. */}
-          <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
+          <Stack.Group
+            screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+          >
             <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
           </Stack.Group>
         </>

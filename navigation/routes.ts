@@ -17,8 +17,7 @@ export type StackRoutes = {
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   BatchEditor:
-    | { batchId?: string; sourceBatchId?: string; templateId?: string; dayKey?: DayKey }
-    | undefined;
+    { batchId?: string; sourceBatchId?: string; templateId?: string; dayKey?: DayKey } | undefined;
   BatchDetail: { batchId: string };
   LogServing: { batchId?: string; dayKey?: DayKey } | undefined;
   ServingDetail: { servingId: string };

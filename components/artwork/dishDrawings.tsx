@@ -117,10 +117,7 @@ export const dishDrawings: Record<DishKind | 'empty', ReactElement> = {
     <Plate>
       <Path d="M20 52c8 15 34 20 56 5l4 3C66 84 26 82 17 55Z" fill="#F2C53D" />
       <Line d="M25 63c12 11 31 12 45 3" color="#DDA622" width={1.6} />
-      <Path
-        d="M51 30c-9-6-19 0-18 13s10 20 18 16c8 4 17-3 18-16s-9-19-18-13Z"
-        fill="#C8392B"
-      />
+      <Path d="M51 30c-9-6-19 0-18 13s10 20 18 16c8 4 17-3 18-16s-9-19-18-13Z" fill="#C8392B" />
       <Line d="M39 41c0-4 2-6 5-7" color="#EE8C76" width={2.5} />
       <Line d="M51 31c0-4-1-7-3-9" color="#7A4514" width={2} />
       <Path d="M51 26c3-7 10-7 13-4-2 6-8 8-13 4Z" fill="#4C8A3F" />

@@ -51,7 +51,9 @@ export function KatoriSizePicker({ value, onChange }: KatoriSizePickerProps): Re
           min={MIN_ML}
           max={MAX_ML}
         />
-        <FieldError message={isValid ? null : `Enter a whole number from ${MIN_ML} to ${MAX_ML}.`} />
+        <FieldError
+          message={isValid ? null : `Enter a whole number from ${MIN_ML} to ${MAX_ML}.`}
+        />
       </Card>
       <View role="radiogroup" aria-label="Common sizes" className="flex-row flex-wrap gap-2">
         {PRESETS.map(({ name, katoriMl }) => (

@@ -60,7 +60,11 @@ export function RegionList({ selectedCode, onSelect }: RegionListProps): ReactEl
         renderItem={({ item }) => renderRegion(item)}
         ItemSeparatorComponent={RowSeparator}
         ListEmptyComponent={
-          <EmptyMessage icon={Search} title="No country by that name" message="Check the spelling, or try its English name." />
+          <EmptyMessage
+            icon={Search}
+            title="No country by that name"
+            message="Check the spelling, or try its English name."
+          />
         }
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"

@@ -31,7 +31,10 @@ export function SetupHeader({
         {Array.from({ length: stepCount }, (_, index) => (
           <View
             key={index}
-            className={clsx('h-1.5 w-9 rounded-full', index <= stepIndex ? 'bg-primary' : 'bg-border')}
+            className={clsx(
+              'h-1.5 w-9 rounded-full',
+              index <= stepIndex ? 'bg-primary' : 'bg-border',
+            )}
           />
         ))}
       </View>

@@ -16,7 +16,11 @@ interface BatchSectionProps {
   todayKey: DayKey;
 }
 
-export function BatchSection({ batches, dayKey, todayKey }: BatchSectionProps): ReactElement | null {
+export function BatchSection({
+  batches,
+  dayKey,
+  todayKey,
+}: BatchSectionProps): ReactElement | null {
   const { mutate: setBatchStatus } = useSetBatchStatus();
   const openBatches = batches.filter(batch => getBatchStatus(batch) === 'open');
   const closedBatches = batches.filter(batch => getBatchStatus(batch) !== 'open');

@@ -17,7 +17,9 @@ export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactEleme
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateText = formatLongDate(dayKey, todayKey);
   const isRecent = dayKey >= shiftDayKey(todayKey, -1);
-  const title = isRecent ? formatRelativeDay(dayKey, todayKey) : format(getDayStart(dayKey), 'EEEE');
+  const title = isRecent
+    ? formatRelativeDay(dayKey, todayKey)
+    : format(getDayStart(dayKey), 'EEEE');
 
   return (
     <>

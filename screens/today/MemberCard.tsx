@@ -57,7 +57,13 @@ export function MemberCard({ intake, isToday, width }: MemberCardProps): ReactEl
   }
 
   return (
-    <Card isFlush role="group" aria-label={`${member.name}’s day`} className="pb-3.5 pt-1.5" style={{ width }}>
+    <Card
+      isFlush
+      role="group"
+      aria-label={`${member.name}’s day`}
+      className="pb-3.5 pt-1.5"
+      style={{ width }}
+    >
       <View className="min-h-touch flex-row flex-wrap items-center gap-x-2">
         <MemberAvatar member={member} size="small" />
         <Typography variant="itemTitle" numberOfLines={2} className="grow basis-20">

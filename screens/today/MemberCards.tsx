@@ -40,7 +40,12 @@ export function MemberCards({ intakes, isToday, pager }: MemberCardsProps): Reac
       className="-mx-page -my-2.5 shrink-0 grow-0"
     >
       {intakes.map(intake => (
-        <MemberCard key={intake.member.id} intake={intake} isToday={isToday} width={pager.cardWidth} />
+        <MemberCard
+          key={intake.member.id}
+          intake={intake}
+          isToday={isToday}
+          width={pager.cardWidth}
+        />
       ))}
     </ScrollView>
   );

@@ -20,7 +20,9 @@ export function TodayScreen(routeProps: TabRouteProps<'Today'>): ReactElement {
   const members = useActiveMembers();
   const pager = useMemberPager(members.length);
   const query = useDayOverview(viewedDay.dayKey);
-  const intakes = query.data ? listMemberIntakes(members, query.data.servings, query.data.dayKey) : [];
+  const intakes = query.data
+    ? listMemberIntakes(members, query.data.servings, query.data.dayKey)
+    : [];
 
   return (
     <Screen hasTabBar>

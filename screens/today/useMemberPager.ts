@@ -37,8 +37,13 @@ export function useMemberPager(memberCount: number): MemberPager {
       snapToInterval: pageWidth,
       decelerationRate: 'fast',
       scrollEventThrottle: 32,
-      contentContainerStyle: { gap: CARD_GAP, paddingHorizontal: tokens.sizes.page, paddingVertical: CARD_GAP },
-      onScroll: event => setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth)),
+      contentContainerStyle: {
+        gap: CARD_GAP,
+        paddingHorizontal: tokens.sizes.page,
+        paddingVertical: CARD_GAP,
+      },
+      onScroll: event =>
+        setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth)),
     },
   };
 }
