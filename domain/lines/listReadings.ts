@@ -1,0 +1,100 @@
+import { fillerWords } from '../search/nameVocabulary';
+import { toBaseAmount, type LineUnit } from './amount';
+import type { AmountDetails } from './parsedLine';
+import { type AmountMatch, readAmounts } from './readAmount';
+import { hasDigit, isNumberToken } from './readQuantity';
+import type { LineSegments } from './segmentLine';
+import { unmeasuredWords } from './vocabulary/noteWords';
+
+/** Bounds the work on a line that is full of numbers. */
+const MAX_READING_COUNT = 6;
+
+const VAGUE_COUNT_WORDS = ['few', 'some', 'कुछ'];
+
+/** One way to divide a line into an amount and a name. */
+export interface Reading extends LineSegments {
+  quantity: number | null;
+  unit: LineUnit | null;
+  details: AmountDetails;
+}
+
+/** Reads an amount that opens a note or an aside: "about 2 tbsp", but not "cut in 2". */
+export function readOpeningAmount(segment: readonly string[], locale: string): AmountMatch | null {
+  const start = segment.findIndex(
+    token => isNumberToken(token) || VAGUE_COUNT_WORDS.includes(token) || !fillerWords.has(token),
+  );
+  return readAmounts(segment.slice(Math.max(start, 0)), locale)[0] ?? null;
+}
+
+/** Reads the weight in "1 cup chana (200 g)" or "2 onions, 100 g each". */
+function readStatedGrams(segments: string[][], quantity: number, locale: string): number | null {
+  for (const segment of segments) {
+    const match = readOpeningAmount(segment, locale);
+    if (match?.definition && match.quantity > 0) {
+      const { unit, factor = 1 } = match.definition;
+      const weight = toBaseAmount({ quantity: match.quantity * factor, unit });
+      const words = match.rest.filter(token => !fillerWords.has(token));
+      if (weight.unit === 'g' && words.every(word => word === 'each' || word === 'total')) {
+        return weight.quantity * (words.includes('each') ? quantity : 1);
+      }
+    }
+  }
+  return null;
+}
+
+function createReading(segments: LineSegments, match: AmountMatch | null, locale: string): Reading {
+  const { head, asides, notes } = segments;
+  const definition = match?.definition;
+  const quantity = match && match.quantity * (definition?.factor ?? 1);
+  return {
+    ...segments,
+    quantity,
+    unit: match && (definition?.unit ?? 'piece'),
+    details: {
+      statedGrams:
+        quantity === null ? null : readStatedGrams([...asides, ...notes], quantity, locale),
+      sizeFactor: 1,
+      unitChoices: definition?.choices ?? null,
+      isPartUnit: definition?.isPart ?? false,
+      hasExtraNumber: match?.rest.some(hasDigit) ?? false,
+      isUnmeasured: [head, ...asides, ...notes].flat().some(token => unmeasuredWords.has(token)),
+    },
+  };
+}
+
+/** "2 cups rice", "paneer 250 g" and, with the name in the first note, "1 cup - rice". */
+function listHeadReadings({ head, asides, notes }: LineSegments, locale: string): Reading[] {
+  return head.flatMap((_, start) => {
+    const before = head.slice(0, start);
+    if (VAGUE_COUNT_WORDS.includes(before.at(-1) ?? '')) {
+      return [];
+    }
+    return readAmounts(head.slice(start), locale).map(({ rest: after, ...amount }) => {
+      const rest = [...before, ...after];
+      const segments =
+        rest.length === 0 && notes.length > 0
+          ? { head: notes[0], asides, notes: notes.slice(1) }
+          : { head: rest, asides, notes };
+      return createReading(segments, { ...amount, rest }, locale);
+    });
+  });
+}
+
+/** "Onion - 2 nos" and "paneer (250 g)". */
+function listNoteReadings({ head, asides, notes }: LineSegments, locale: string): Reading[] {
+  for (const segment of [...notes, ...asides]) {
+    const match = readOpeningAmount(segment, locale);
+    if (match) {
+      const removeAmount = (other: string[]): string[] => (other === segment ? match.rest : other);
+      const segments = { head, asides: asides.map(removeAmount), notes: notes.map(removeAmount) };
+      return [createReading(segments, match, locale)];
+    }
+  }
+  return [];
+}
+
+/** Lists the ways to read a line, most likely first. The last one has no amount. */
+export function listReadings(segments: LineSegments, locale: string): Reading[] {
+  const readings = [...listHeadReadings(segments, locale), ...listNoteReadings(segments, locale)];
+  return [...readings.slice(0, MAX_READING_COUNT), createReading(segments, null, locale)];
+}

@@ -1,0 +1,68 @@
+import type { AmbiguousName } from '../catalog/ambiguousName';
+import type { IngredientIndex, IngredientOption } from '../search/ingredientIndex';
+import { splitName } from '../search/nameTable';
+import type { Qualifier } from '../search/nameVocabulary';
+import type { Reading } from './listReadings';
+import { listFullNames, listPartialNames } from './nameCandidates';
+
+export interface FoodMatch {
+  /** The best match first. */
+  options: IngredientOption[];
+  isCertain: boolean;
+  /** The qualifiers in the typed name that the matched name does not account for. */
+  extraQualifiers: Qualifier[];
+}
+
+function findHintedChoice({ hints }: AmbiguousName, reading: Reading): string | undefined {
+  const { head, asides, notes, unit, quantity } = reading;
+  const tokens = [head, ...asides, ...notes].flat();
+  return hints.find(
+    ({ words, units, minCount = Infinity }) =>
+      words.some(word => tokens.includes(word)) ||
+      (unit !== null && units.includes(unit)) ||
+      (unit === 'piece' && (quantity ?? 0) >= minCount),
+  )?.catalogId;
+}
+
+export function matchName(
+  name: string,
+  reading: Reading,
+  index: IngredientIndex,
+): FoodMatch | null {
+  const parts = splitName(name);
+  const row = index.lookUpName(parts);
+  if (!row) {
+    return null;
+  }
+  const extraQualifiers = parts.qualifiers.filter(qualifier => !row.qualifiers.includes(qualifier));
+  if ('ingredientId' in row.value) {
+    const option = index.findOption(row.value.ingredientId);
+    return option ? { options: [option], isCertain: true, extraQualifiers } : null;
+  }
+  const hintedId = findHintedChoice(row.value, reading);
+  const catalogIds = hintedId ? [hintedId] : row.value.choices;
+  return {
+    options: catalogIds.map(catalogId => index.getCatalogOption(catalogId)),
+    isCertain: hintedId !== undefined,
+    extraQualifiers,
+  };
+}
+
+/** Only a whole name is certain. Part of a name, or a similar spelling, is a guess. */
+export function matchFood(reading: Reading, index: IngredientIndex): FoodMatch {
+  const matchNames = (names: string[]): FoodMatch[] =>
+    names.flatMap(name => matchName(name, reading, index) ?? []);
+
+  const fullMatches = matchNames(listFullNames(reading));
+  if (fullMatches.length > 0) {
+    return fullMatches.find(({ isCertain }) => isCertain) ?? fullMatches[0];
+  }
+  const partialMatches = matchNames(listPartialNames(reading.head));
+  const { core } = splitName(reading.head.join(' '));
+  const similarOptions = core === '' ? [] : index.search(core);
+  return {
+    options: [...partialMatches.flatMap(({ options }) => options), ...similarOptions],
+    isCertain: false,
+    extraQualifiers: [],
+  };
+}

@@ -1,0 +1,63 @@
+import { fillerWords, qualifierByWord } from '../search/nameVocabulary';
+import { isNumberToken } from './readQuantity';
+import { noteStartWords } from './vocabulary/noteWords';
+import { rangeWords } from './vocabulary/numberWords';
+
+/** "1 cup atta (wheat flour), sifted" has the head "1 cup atta", one aside and one note. */
+export interface LineSegments {
+  head: string[];
+  /** Bracketed text before the first note. It often holds another name of the food. */
+  asides: string[][];
+  notes: string[][];
+}
+
+function isNameWord(token: string): boolean {
+  return !isNumberToken(token) && !fillerWords.has(token) && !qualifierByWord.has(token);
+}
+
+function isRangeWord(tokens: readonly string[], index: number): boolean {
+  return rangeWords.has(tokens[index]) && isNumberToken(tokens[index - 1] ?? '');
+}
+
+function startsNote(tokens: readonly string[], index: number, head: readonly string[]): boolean {
+  if (!noteStartWords.has(tokens[index]) || isRangeWord(tokens, index)) {
+    return false;
+  }
+  // "soaked" and "cut" also come before the name, as in "1 cup soaked rajma".
+  const isBeforeName = fillerWords.has(tokens[index]) && isNameWord(tokens[index + 1] ?? '');
+  const isBeforeNote = noteStartWords.has(tokens[index + 1]);
+  return head.length > 0 && (!isBeforeName || isBeforeNote);
+}
+
+export function segmentLine(tokens: readonly string[]): LineSegments {
+  const head: string[] = [];
+  const asides: string[][] = [];
+  const notes: string[][] = [];
+  let current = head;
+  let isInBrackets = false;
+
+  const openSegment = (segments: string[][], firstTokens: string[] = []): void => {
+    current = firstTokens;
+    segments.push(current);
+  };
+
+  tokens.forEach((token, index) => {
+    if (token === '(' || (token === ',' && isInBrackets)) {
+      isInBrackets = true;
+      openSegment(notes.length === 0 ? asides : notes);
+    } else if (token === ')' && notes.length === 0) {
+      isInBrackets = false;
+      current = head;
+    } else if (token === ')' || token === ',') {
+      isInBrackets = false;
+      openSegment(notes);
+    } else if (current === head && startsNote(tokens, index, head)) {
+      openSegment(notes, [token]);
+    } else {
+      current.push(token);
+    }
+  });
+
+  const hasTokens = (segment: string[]): boolean => segment.length > 0;
+  return { head, asides: asides.filter(hasTokens), notes: notes.filter(hasTokens) };
+}

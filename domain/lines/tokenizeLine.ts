@@ -1,0 +1,52 @@
+import { normalizeText } from '../text';
+import { numberPhrases } from './vocabulary/numberWords';
+
+type Rewrite = readonly [pattern: RegExp, replacement: string];
+
+const DEVANAGARI_ZERO = 0x0966;
+const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
+const BULLET = /^(?:[^\p{L}\p{N}.(]|\.(?!\d))+/u;
+const NUMBERING = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d))\s*/;
+
+/** A number, a word, or a punctuation mark that the later steps read. */
+const TOKEN = /\d+(?:[.,/]\d+)*|\.\d+|[\p{L}\p{M}]+|[(),/&+]/gu;
+
+const PUNCTUATION_REWRITES: Rewrite[] = [
+  [/[‐-―−]/g, '-'],
+  [/(\d) ?[/⁄] ?(\d)/g, '$1/$2'],
+  [/(\d\/\d) ?(?:th|rd)s?\b/g, '$1'],
+  // "1-1/2" is a mixed number; "1/2-1" and "1/4-1/2" are ranges.
+  [/(^|[^\d/.])(\d+) ?- ?(\d\/\d)/g, '$1$2 $3'],
+  [/(\d) ?[-~] ?(?=\d)/g, '$1 to '],
+  [/(\d) ?(?:"|”|'')/g, '$1 inch '],
+  [/(\p{L})\.(?=\d)/gu, '$1 '],
+  [/['’\u200c\u200d]/g, ''],
+  [/[[{]/g, '('],
+  [/[\]}]/g, ')'],
+  [/ -|- |[:;=|]/g, ' , '],
+];
+
+const PHRASE_REWRITES = numberPhrases.map(([pattern, replacement]): Rewrite => [
+  new RegExp(` ${pattern.normalize()}(?= )`, 'g'),
+  ` ${replacement}`,
+]);
+
+function applyRewrites(text: string, rewrites: Rewrite[]): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Splits a typed line into normalised tokens, without its bullet or list number. */
+export function tokenizeLine(line: string): string[] {
+  // The space keeps "2½" from becoming "21⁄2" when it is normalised.
+  const text = normalizeText(line.replace(VULGAR_FRACTION, ' $&'))
+    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(BULLET, '')
+    .replace(NUMBERING, '');
+  const tokens = applyRewrites(text, PUNCTUATION_REWRITES).match(TOKEN) ?? [];
+  return applyRewrites(` ${tokens.join(' ')} `, PHRASE_REWRITES)
+    .split(' ')
+    .filter(Boolean);
+}
