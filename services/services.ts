@@ -4,6 +4,7 @@ import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerComponent } from './dateTimePicker';
 import type { DeviceLocale } from './deviceLocale';
 import type { FileSharing } from './fileSharing';
+import type { IngredientSource } from './ingredientSource';
 import type { Keychain } from './keychain';
 import type { KeyValueStore } from './keyValueStore';
 import type { Notifications } from './notifications';
@@ -21,6 +22,7 @@ export interface Services {
   /** Returns a random UUID. */
   generateId: () => string;
   hideSplashScreen: () => Promise<void>;
+  ingredientSource: IngredientSource;
   keychain: Keychain;
   keyValueStore: KeyValueStore;
   notifications: Notifications;

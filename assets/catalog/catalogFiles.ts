@@ -22,6 +22,30 @@ import sweeteners from './foods/sweeteners.json';
 import vegetables from './foods/vegetables.json';
 import templates from './templates.json';
 
-export const catalogFiles: CatalogFiles = { foods: { pulses, grains, flours, vegetables, greens, herbs, spices, fruits, nuts, dairy, oils, eggs, meat, fish, sweeteners, condiments, breads, dishes, snacks, drinks }, ambiguousNames };
+export const catalogFiles: CatalogFiles = {
+  foods: {
+    pulses,
+    grains,
+    flours,
+    vegetables,
+    greens,
+    herbs,
+    spices,
+    fruits,
+    nuts,
+    dairy,
+    oils,
+    eggs,
+    meat,
+    fish,
+    sweeteners,
+    condiments,
+    breads,
+    dishes,
+    snacks,
+    drinks,
+  },
+  ambiguousNames,
+};
 
 export const templateFile: unknown[] = templates;

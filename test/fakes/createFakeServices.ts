@@ -1,5 +1,6 @@
 import { FakeConnectivity } from '../../dev/FakeConnectivity';
 import { FakeNotifications } from '../../dev/FakeNotifications';
+import { bundledIngredientSource } from '../../services/ingredientSource';
 import type { Services } from '../../services/services';
 import { unavailableBilling } from '../../services/unavailableBilling';
 import { createLedgerServices } from '../ledger/testStore';
@@ -17,6 +18,7 @@ export async function createFakeServices(overrides: Partial<Services> = {}) {
     DateTimePicker: FakeDateTimePicker,
     fileSharing: { shareFile: jest.fn(async () => {}) },
     hideSplashScreen: jest.fn(async () => {}),
+    ingredientSource: bundledIngredientSource,
     keychain: createFakeKeychain(),
     notifications: new FakeNotifications(),
     ...overrides,

@@ -4,6 +4,7 @@ import './phone.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
+import { bundledIngredientSource } from '../../../services/ingredientSource';
 import type { Services } from '../../../services/services';
 import { unavailableBilling } from '../../../services/unavailableBilling';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -25,6 +26,7 @@ function createBrowserServices(phone: PhoneControls): Services {
     fileSharing: browserFileSharing,
     generateId: () => crypto.randomUUID(),
     hideSplashScreen: async () => document.getElementById('splash')?.remove(),
+    ingredientSource: bundledIngredientSource,
     keychain: browserKeychain,
     keyValueStore: browserKeyValueStore,
     notifications: phone.notifications,
