@@ -71,9 +71,10 @@ function listHeadReadings({ head, asides, notes }: LineSegments, locale: string)
     }
     return readAmounts(head.slice(start), locale).map(({ rest: after, ...amount }) => {
       const rest = [...before, ...after];
+      const [firstNote, ...otherNotes] = notes;
       const segments =
-        rest.length === 0 && notes.length > 0
-          ? { head: notes[0], asides, notes: notes.slice(1) }
+        rest.length === 0 && firstNote
+          ? { head: firstNote, asides, notes: otherNotes }
           : { head: rest, asides, notes };
       return createReading(segments, { ...amount, rest }, locale);
     });

@@ -54,8 +54,9 @@ export function matchFood(reading: Reading, index: IngredientIndex): FoodMatch {
     names.flatMap(name => matchName(name, reading, index) ?? []);
 
   const fullMatches = matchNames(listFullNames(reading));
-  if (fullMatches.length > 0) {
-    return fullMatches.find(({ isCertain }) => isCertain) ?? fullMatches[0];
+  const fullMatch = fullMatches.find(({ isCertain }) => isCertain) ?? fullMatches[0];
+  if (fullMatch) {
+    return fullMatch;
   }
   const partialMatches = matchNames(listPartialNames(reading.head));
   const { core } = splitName(reading.head.join(' '));

@@ -20,28 +20,35 @@ function splitTokens(tokens: readonly string[], separators: ReadonlySet<string>)
     if (separators.has(token)) {
       parts.push([]);
     } else {
-      parts[parts.length - 1].push(token);
+      parts.at(-1)?.push(token);
     }
   }
   return parts;
 }
 
+/** "(or 1 large onion)" offers a substitute, not another name. */
+export function isAlternative([firstToken = '']: readonly string[]): boolean {
+  return alternativeWords.has(firstToken);
+}
+
 /** "coconut or sunflower oil" means "coconut oil" before it means "coconut". */
 function listAlternatives(tokens: readonly string[]): string[][] {
   const parts = splitTokens(tokens, alternativeWords);
-  const lastPart = parts[parts.length - 1];
+  const [firstPart = []] = parts;
+  const lastPart = parts.at(-1) ?? [];
   if (parts.length === 1 || lastPart.length === 1) {
     return parts;
   }
-  return [[...parts[0], ...lastPart.slice(-1)], ...parts];
+  return [[...firstPart, ...lastPart.slice(-1)], ...parts];
 }
 
 /** Lists the texts that may be the food's whole name, most specific first. */
 export function listFullNames({ head, asides, notes }: LineSegments): string[] {
   const purchaseNotes = notes.filter(
-    note => note.length === 1 && PURCHASE_QUALIFIERS.includes(qualifierByWord.get(note[0])),
+    ([word = '', ...others]) =>
+      others.length === 0 && PURCHASE_QUALIFIERS.includes(qualifierByWord.get(word)),
   );
-  const otherNames = asides.filter(aside => !alternativeWords.has(aside[0]));
+  const otherNames = asides.filter(aside => !isAlternative(aside));
   const extendedHeads = [...otherNames, ...purchaseNotes].flatMap(extra => [
     [...extra, ...head],
     [...head, ...extra],

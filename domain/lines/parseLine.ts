@@ -18,7 +18,7 @@ function getSizeFactor({ unit, asides, notes }: Reading, nameQualifiers: Qualifi
   }
   const noteQualifiers = [...asides, ...notes]
     .filter(note => note.length === 1 || note[1] === 'size' || note[1] === 'sized')
-    .flatMap(([word]) => qualifierByWord.get(word) ?? []);
+    .flatMap(([word = '']) => qualifierByWord.get(word) ?? []);
   return [...nameQualifiers, ...noteQualifiers].map(name => SIZE_FACTORS[name]).find(Boolean) ?? 1;
 }
 

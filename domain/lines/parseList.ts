@@ -18,7 +18,7 @@ function hasFoodAndAmount({ ingredient, quantity, unsure }: ParsedLine): boolean
 }
 
 function isHeading(line: ParsedLine): boolean {
-  const [firstWord] = tokenizeLine(line.text);
+  const [firstWord = ''] = tokenizeLine(line.text);
   const isMarked = /^#|:[\s*_]*$|के लिए\s*$|ke liye\s*$/i.test(line.text);
   const isKnownFood = line.ingredient !== null && !line.unsure.food;
   if (isKnownFood) {

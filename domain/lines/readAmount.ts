@@ -28,8 +28,9 @@ function readUnit(tokens: readonly string[]): UnitMatch | null {
       return { definition, rest: tokens.slice(wordCount) };
     }
   }
-  const match = isModifier(tokens[0]) ? readUnit(tokens.slice(1)) : null;
-  return match && { ...match, rest: [tokens[0], ...match.rest] };
+  const [firstToken = '', ...rest] = tokens;
+  const match = isModifier(firstToken) ? readUnit(rest) : null;
+  return match && { ...match, rest: [firstToken, ...match.rest] };
 }
 
 /** Reads the unit of "3 garlic cloves". */

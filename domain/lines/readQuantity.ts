@@ -43,8 +43,9 @@ export function readQuantity(tokens: readonly string[], locale: string): Quantit
     if (parts.includes(null) || parts.at(-1) === 'to') {
       continue;
     }
-    const [{ quantity, quantity2, description }] = parseIngredient(parts.join(' '));
-    if (quantity !== null && description === '') {
+    const [result] = parseIngredient(parts.join(' '));
+    if (result?.description === '' && result.quantity !== null) {
+      const { quantity, quantity2 } = result;
       return { quantity: (quantity + (quantity2 ?? quantity)) / 2, tokenCount };
     }
   }

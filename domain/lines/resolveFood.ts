@@ -4,8 +4,8 @@ import type { IngredientIndex, IngredientOption } from '../search/ingredientInde
 import { type Qualifier, qualifierByWord } from '../search/nameVocabulary';
 import { type Reading, readOpeningAmount } from './listReadings';
 import { type FoodMatch, matchFood, matchName } from './matchFood';
+import { isAlternative } from './nameCandidates';
 import type { ParseContext } from './parsedLine';
-import { alternativeWords } from './vocabulary/noteWords';
 
 const MAX_CHOICE_COUNT = 4;
 
@@ -72,7 +72,7 @@ function applyCookedNote(match: FoodMatch, { notes }: Reading, index: Ingredient
 /** Finds the tomato in "2 onions, 3 tomatoes", which would otherwise be dropped as a note. */
 function listOtherFoods(reading: Reading, { index, locale }: ParseContext): IngredientOption[] {
   return reading.notes
-    .filter(note => !alternativeWords.has(note[0]))
+    .filter(note => !isAlternative(note))
     .flatMap(note => {
       const name = readOpeningAmount(note, locale)?.rest ?? note;
       const match = matchName(name.join(' '), reading, index);
@@ -88,7 +88,7 @@ export function resolveFood(
   context: ParseContext,
 ): FoodResolution {
   const { index, corrections, usage } = context;
-  const corrected = Object.hasOwn(corrections, phrase) && index.findOption(corrections[phrase]);
+  const corrected = index.findOption(corrections[phrase] ?? '');
   if (corrected) {
     return { ingredient: corrected.ingredient, extraQualifiers: [] };
   }
@@ -99,12 +99,13 @@ export function resolveFood(
       : applyCookedNote(nameMatch, reading, index);
   const allOptions = [...options, ...listOtherFoods(reading, context)];
   const choices = [...new Set(allOptions.map(({ ingredient }) => ingredient))];
-  if (isCertain && choices.length === 1 && !hasStateConflict(options[0], extraQualifiers)) {
-    return { ingredient: choices[0], extraQualifiers };
-  }
+  const isSettled =
+    isCertain &&
+    choices.length === 1 &&
+    !options.some(option => hasStateConflict(option, extraQualifiers));
   return {
     ingredient: choices[0] ?? null,
-    choices: choices.slice(0, MAX_CHOICE_COUNT),
+    choices: isSettled ? undefined : choices.slice(0, MAX_CHOICE_COUNT),
     extraQualifiers,
   };
 }

@@ -15,18 +15,11 @@ function isNameWord(token: string): boolean {
   return !isNumberToken(token) && !fillerWords.has(token) && !qualifierByWord.has(token);
 }
 
-function isRangeWord(tokens: readonly string[], index: number): boolean {
-  return rangeWords.has(tokens[index]) && isNumberToken(tokens[index - 1] ?? '');
-}
-
-function startsNote(tokens: readonly string[], index: number, head: readonly string[]): boolean {
-  if (!noteStartWords.has(tokens[index]) || isRangeWord(tokens, index)) {
-    return false;
-  }
+function startsNote(previous: string, token: string, next: string): boolean {
+  const isInRange = rangeWords.has(token) && isNumberToken(previous);
   // "soaked" and "cut" also come before the name, as in "1 cup soaked rajma".
-  const isBeforeName = fillerWords.has(tokens[index]) && isNameWord(tokens[index + 1] ?? '');
-  const isBeforeNote = noteStartWords.has(tokens[index + 1]);
-  return head.length > 0 && (!isBeforeName || isBeforeNote);
+  const isBeforeName = fillerWords.has(token) && isNameWord(next) && !noteStartWords.has(next);
+  return noteStartWords.has(token) && !isInRange && !isBeforeName;
 }
 
 export function segmentLine(tokens: readonly string[]): LineSegments {
@@ -51,7 +44,7 @@ export function segmentLine(tokens: readonly string[]): LineSegments {
     } else if (token === ')' || token === ',') {
       isInBrackets = false;
       openSegment(notes);
-    } else if (current === head && startsNote(tokens, index, head)) {
+    } else if (current === head && startsNote(head.at(-1) ?? '', token, tokens[index + 1] ?? '')) {
       openSegment(notes, [token]);
     } else {
       current.push(token);

@@ -76,11 +76,12 @@ function rankMatches(
 ): NameDocument[] {
   return engine
     .search(query.text, strategy)
-    .map(({ id, queryTerms }) => ({
-      document: documents[id],
-      termCount: queryTerms.length,
-      level: getMatchLevel(documents[id], query),
-    }))
+    .flatMap(({ id, queryTerms }) => {
+      const document = documents[id];
+      return document
+        ? { document, termCount: queryTerms.length, level: getMatchLevel(document, query) }
+        : [];
+    })
     .sort(
       (first, second) =>
         second.termCount - first.termCount ||

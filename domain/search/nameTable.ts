@@ -45,7 +45,7 @@ export function createNameTable<Value>(
 }
 
 function getFirstQualifierIndex(row: NameRow<unknown>): number {
-  return qualifiers.indexOf(row.qualifiers[0]);
+  return qualifiers.findIndex(qualifier => row.qualifiers.includes(qualifier));
 }
 
 /** Returns the row that shares the most qualifiers with `name` and needs no others. */
