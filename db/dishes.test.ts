@@ -2,7 +2,7 @@ import { addBatch } from '../test/ledger/factories';
 import { createLedgerServices, createTestStore, TEST_NOW } from '../test/ledger/testStore';
 import { deleteBatch } from './batches';
 import { listDishKeys, listLatestBatches } from './dishes';
-import { getLastUsedTimes } from './ingredients';
+import { listIngredientsByLastUse } from './ingredients';
 import { openLedgerStore, type Database } from './store';
 
 const HOUR_MS = 3_600_000;
@@ -57,7 +57,7 @@ test.each([
 });
 
 test('reads last-used times in index order, so that the limit ends the read', async () => {
-  expect(await getQueryPlan(getLastUsedTimes)).toEqual([
+  expect(await getQueryPlan(listIngredientsByLastUse)).toEqual([
     'SCAN batches USING INDEX batches_by_time',
   ]);
 });

@@ -4,6 +4,7 @@ import type { RowFields } from '../domain/entities/fields';
 import type { Ingredient } from '../domain/entities/ingredient';
 import { requireRow } from '../domain/ledgerRules';
 import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import type { HouseholdUnit } from '../domain/units';
 import { batches, ingredients } from './schema';
 import type { Database, LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
@@ -13,8 +14,16 @@ export type IngredientFields = Omit<
   'source' | 'fdcId' | 'catalogId' | 'isApproximate'
 >;
 
-/** Unix times in milliseconds, by ingredient ID. */
-export type LastUsedTimes = Partial<Record<string, number>>;
+export interface UsedIngredient extends Ingredient {
+  /** Null if no recent batch has the ingredient. */
+  lastUsedAt: number | null;
+}
+
+export interface UnitWeight {
+  ingredient: Ingredient;
+  unit: HouseholdUnit;
+  grams: number;
+}
 
 /** About two weeks of cooking. Older use does not count as recent. */
 const RECENT_BATCH_COUNT = 100;
@@ -30,7 +39,7 @@ export function listIngredients(database: Database): Promise<Ingredient[]> {
   return database.select().from(ingredients).where(isNull(ingredients.deletedAt));
 }
 
-export async function getLastUsedTimes(database: Database): Promise<LastUsedTimes> {
+async function getLastUsedTimes(database: Database): Promise<Map<string, number>> {
   const recentBatches = await database
     .select({ cookedAt: batches.cookedAt, lines: batches.lines })
     .from(batches)
@@ -38,11 +47,19 @@ export async function getLastUsedTimes(database: Database): Promise<LastUsedTime
     .orderBy(desc(batches.cookedAt))
     .limit(RECENT_BATCH_COUNT);
   // The last entry for an ID wins, so the newest batch goes last.
-  return Object.fromEntries(
+  return new Map(
     recentBatches
       .reverse()
       .flatMap(({ cookedAt, lines }) => lines.map(line => [line.ingredientId, cookedAt])),
   );
+}
+
+/** Lists the user's ingredients, most recently used or changed first. */
+export async function listIngredientsByLastUse(database: Database): Promise<UsedIngredient[]> {
+  const lastUsedTimes = await getLastUsedTimes(database);
+  return (await listIngredients(database))
+    .map(ingredient => ({ ...ingredient, lastUsedAt: lastUsedTimes.get(ingredient.id) ?? null }))
+    .sort((a, b) => (b.lastUsedAt ?? b.updatedAt) - (a.lastUsedAt ?? a.updatedAt));
 }
 
 async function requireIngredient(database: Database, ingredientId: string): Promise<Ingredient> {
@@ -97,6 +114,20 @@ export async function updateIngredient(
       reviseRow<Ingredient>(await requireIngredient(transaction, ingredientId), fields, now),
     ],
   }));
+}
+
+/** Also copies `ingredient` from the catalog if the user does not have it yet. */
+export async function saveUnitWeight(
+  store: LedgerStore,
+  { ingredient, unit, grams }: UnitWeight,
+): Promise<void> {
+  await writeLedger(store, async (transaction, now) => {
+    const [pickRow] = await buildCatalogPickRows(transaction, [ingredient], now);
+    const row = pickRow ?? (await requireIngredient(transaction, ingredient.id));
+    return {
+      ingredient: [reviseRow(row, { unitGrams: { ...row.unitGrams, [unit]: grams } }, now)],
+    };
+  });
 }
 
 export async function deleteIngredient(store: LedgerStore, ingredientId: string): Promise<void> {

@@ -3,18 +3,21 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   createIngredient,
   deleteIngredient,
-  listIngredients,
+  listIngredientsByLastUse,
   saveCatalogPicks,
+  saveUnitWeight,
   updateIngredient,
   type IngredientFields,
+  type UnitWeight,
+  type UsedIngredient,
 } from '../db/ingredients';
 import type { Ingredient } from '../domain/entities/ingredient';
 import { cacheKeys } from './cacheKeys';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
 import { useLedgerQuery } from './useLedgerQuery';
 
-export function useIngredients(): UseQueryResult<Ingredient[]> {
-  return useLedgerQuery(cacheKeys.ingredients, listIngredients);
+export function useIngredients(): UseQueryResult<UsedIngredient[]> {
+  return useLedgerQuery(cacheKeys.ingredients, listIngredientsByLastUse);
 }
 
 export function useSaveCatalogPicks(): LedgerMutation<Ingredient[]> {
@@ -30,6 +33,10 @@ export function useUpdateIngredient(): LedgerMutation<{
   fields: Partial<IngredientFields>;
 }> {
   return useLedgerMutation(updateIngredient);
+}
+
+export function useSaveUnitWeight(): LedgerMutation<UnitWeight> {
+  return useLedgerMutation(saveUnitWeight);
 }
 
 export function useDeleteIngredient(): LedgerMutation<string> {
