@@ -97,12 +97,16 @@ export const reminders = sqliteTable('reminders', {
   osNotificationIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
 });
 
-/** Has one row for each entity while the ledger belongs to an account, and none before. */
+/** Has one row for each entity once the ledger has been linked to an account, and none before. */
 export const syncStates = sqliteTable('sync_states', {
   entity: text().$type<EntityName>().primaryKey(),
-  epoch: text().notNull(),
+  userId: text().notNull(),
+  /** Null after a sign-out that kept the ledger. */
+  epoch: text(),
   /** The last version received. */
   cursor: integer().notNull(),
+  pulledRowCount: integer().notNull(),
+  /** Null until the first complete pull. */
   lastPulledAt: integer(),
 });
 

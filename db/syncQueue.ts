@@ -9,7 +9,7 @@ export interface RowKey {
   id: string;
 }
 
-function toStorageKey({ entity, id }: RowKey): string {
+export function toStorageKey({ entity, id }: RowKey): string {
   return `${QUEUE_KEY_PREFIX}${entity}:${id}`;
 }
 

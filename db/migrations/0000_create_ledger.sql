@@ -82,7 +82,9 @@ CREATE INDEX `servings_by_batch` ON `servings` (`batch_id`);--> statement-breakp
 CREATE INDEX `servings_by_member` ON `servings` (`member_id`,`served_at`);--> statement-breakpoint
 CREATE TABLE `sync_states` (
 	`entity` text PRIMARY KEY NOT NULL,
-	`epoch` text NOT NULL,
+	`user_id` text NOT NULL,
+	`epoch` text,
 	`cursor` integer NOT NULL,
+	`pulled_row_count` integer NOT NULL,
 	`last_pulled_at` integer
 );
