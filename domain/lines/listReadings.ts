@@ -56,7 +56,7 @@ function createReading(segments: LineSegments, match: AmountMatch | null, locale
       sizeFactor: 1,
       unitChoices: definition?.choices ?? null,
       isPartUnit: definition?.isPart ?? false,
-      hasExtraNumber: match?.rest.some(hasDigit) ?? false,
+      hasExtraNumber: (match?.rest ?? head).some(hasDigit),
       isUnmeasured: [head, ...asides, ...notes].flat().some(token => unmeasuredWords.has(token)),
     },
   };

@@ -6,6 +6,7 @@ import { type Reading, readOpeningAmount } from './listReadings';
 import { type FoodMatch, matchFood, matchName } from './matchFood';
 import { isAlternative } from './nameCandidates';
 import type { ParseContext } from './parsedLine';
+import { additionWords } from './vocabulary/noteWords';
 
 const MAX_CHOICE_COUNT = 4;
 
@@ -69,12 +70,13 @@ function applyCookedNote(match: FoodMatch, { notes }: Reading, index: Ingredient
   return { ...match, options, isCertain: false };
 }
 
-/** Finds the tomato in "2 onions, 3 tomatoes", which would otherwise be dropped as a note. */
+/** Finds the second food in "2 onions, 3 tomatoes" or "2 roti with ghee", which looks like a note. */
 function listOtherFoods(reading: Reading, { index, locale }: ParseContext): IngredientOption[] {
   return reading.notes
     .filter(note => !isAlternative(note))
     .flatMap(note => {
-      const name = readOpeningAmount(note, locale)?.rest ?? note;
+      const item = additionWords.has(note[0] ?? '') ? note.slice(1) : note;
+const name = readOpeningAmount(item, locale)?.rest ?? item;
       const match = matchName(name.join(' '), reading, index);
       return match?.isCertain && !name.every(word => qualifierByWord.has(word))
         ? match.options

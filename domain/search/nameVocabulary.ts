@@ -14,6 +14,11 @@ const QUALIFIER_WORDS = {
   whole: 'whole sabut साबुत पूरी पूरा पूरे',
   split: 'split स्प्लिट',
   fresh: 'fresh taza tazi taaza ताज़ा ताज़ी ताज़े ताजा ताजी फ्रेश',
+  // These matter in a few names only: beaten rice, plain flour, tender jackfruit, hot sauce.
+  beaten: 'beaten',
+  plain: 'plain',
+  tender: 'tender',
+  hot: 'hot',
   small: 'small tiny chhota chhoti chhote chota choti chote छोटा छोटी छोटे',
   large: 'large big bada badi bade बड़ा बड़ी बड़े',
 };
@@ -32,12 +37,12 @@ const FILLER_WORDS = {
   grammar: 'a an the of x ka ki ke wala wali hua hui hue bhar का की के वाला वाली हुआ हुई हुए भर',
   preparation: `chopped sliced diced cubed grated minced crushed mashed shredded peeled washed rinsed
     drained soaked sifted sieved slit halved quartered deseeded pitted shelled deveined cleaned
-    trimmed torn beaten whisked melted softened slivered flaked blanched crumbled pounded julienned
+    trimmed torn whisked melted softened slivered flaked blanched crumbled pounded julienned
     juliennes scraped squeezed packed heaped heaping level leveled levelled thawed divided cut
     kata kati kate barik bareek kaddukas bhigoya bheega कटा कटी कटे बारीक कद्दूकस कसा कसी भीगा भीगी भीगे`,
   manner: 'finely roughly thinly coarsely freshly lightly loosely tightly well very fine coarse',
-  quality: `medium size sized thick thin soft firm tender plain regular pure organic homemade home made
-    frozen unsalted unsweetened skinless good quality any warm lukewarm cold chilled hot boiling
+  quality: `medium size sized thick thin soft firm regular pure organic homemade home made
+    frozen unsalted unsweetened skinless good quality any warm lukewarm cold chilled boiling
     gunguna thanda गुनगुना ठंडा मध्यम`,
   parts: `piece pieces slice slices cubes florets chunks strips rings wedges sprig sprigs stalk stalks
     टुकड़ा टुकड़े`,

@@ -18,6 +18,8 @@ export const alternativeWords = new Set(['/', 'or', 'ya', 'या']);
 
 export const conjunctionWords = new Set(['&', '+', 'and', 'aur', 'और']);
 
+export const additionWords = new Set([...conjunctionWords, 'with']);
+
 /** A line with no amount that starts with one of these is a heading. */
 export const headingWords = new Set(
   splitWords(`for to ingredient ingredients other main method instructions directions serves servings
