@@ -96,6 +96,8 @@ async function listPageByDish(
     .where(and(eq(servings.batchId, batches.id), isNull(servings.deletedAt), isServedTo(memberId)));
   const isMatch = and(
     inArray(batches.dishKey, await findDishKeys(database, dishQuery)),
+    // Naming each type lets SQLite go on to the time column of the dish index.
+    inArray(batches.batchType, ['cooked', 'standalone']),
     isNull(batches.deletedAt),
     memberId === undefined ? undefined : exists(memberServings),
   );

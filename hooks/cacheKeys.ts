@@ -1,3 +1,4 @@
+import type { LedgerFilter } from '../db/ledgerPages';
 import type { TimeRange } from '../domain/days';
 
 /** Any change to the ledger invalidates every key that starts with `ledger`. */
@@ -15,6 +16,10 @@ export const cacheKeys = {
     batchId,
     sourceBatchId,
   ],
+  reminders: ['ledger', 'reminders'],
+  notificationPermission: ['notificationPermission'],
+  ledgerPages: (filter: LedgerFilter, end: number) => ['ledger', 'pages', filter, end],
+  periodRows: (range: TimeRange) => ['ledger', 'periodRows', range],
   openBatches: ['ledger', 'openBatches'],
   dayOverview: (range: TimeRange) => ['ledger', 'dayOverview', range],
   cookedBatches: (range: TimeRange) => ['ledger', 'cookedBatches', range],

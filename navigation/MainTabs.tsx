@@ -8,10 +8,13 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { LedgerScreen } from '../screens/ledger/LedgerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { BottomBar } from './BottomBar';
 import type { TabRoutes } from './routes';
+import { useReminderPresses } from './useReminderPresses';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -26,12 +29,15 @@ function createTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
 }
 
 export function MainTabs(): ReactElement {
+  useReminderPresses();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => createTabOptions(route.name)}
       tabBar={props => <BottomBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Ledger" component={LedgerScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

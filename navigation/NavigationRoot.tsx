@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { type ReactElement, useMemo } from 'react';
 
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { useReminderTriggers } from '../hooks/useReminders';
 import { useIsDarkTheme, usePalette } from '../theme/colors';
 import { RootStack } from './RootStack';
 
@@ -28,6 +29,7 @@ function useNavigationTheme(): Theme {
 
 export function NavigationRoot(): ReactElement {
   useHideSplashScreen();
+  useReminderTriggers();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <RootStack />

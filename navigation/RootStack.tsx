@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAllMembers } from '../hooks/useMembers';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { ReminderEditorScreen } from '../screens/reminders/ReminderEditorScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { MemberEditorScreen } from '../screens/settings/MemberEditorScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -22,11 +25,14 @@ export function RootStack(): ReactElement {
       {isSetupComplete ? (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
           {/* Forms slide up but are not native modals, which on iOS would cover the toast. */}
           <Stack.Group
             screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           >
             <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
+            <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
           </Stack.Group>
         </>
       ) : (

@@ -24,6 +24,7 @@ export type StackRoutes = {
   MemberEditor: { memberId?: string } | undefined;
   Ingredients: undefined;
   Reminders: undefined;
+  ReminderEditor: { reminderId?: string } | undefined;
   Export: undefined;
   Upgrade: undefined;
 };

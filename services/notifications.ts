@@ -1,8 +1,5 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-/** iOS keeps at most this many pending triggers, and silently drops the rest. */
-export const MAX_PENDING_TRIGGERS = 64;
-
 export interface WeeklyTrigger {
   /** Scheduling an ID that is already pending replaces that trigger. */
   id: string;

@@ -4,6 +4,7 @@ import { DividedList } from '../../components/DividedList';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useSettingsMutations';
+import { RemindersRow } from '../reminders/RemindersRow';
 import { KatoriSizeRow } from './KatoriSizeRow';
 import { RegionRow } from './RegionRow';
 
@@ -16,6 +17,7 @@ export function KitchenSection(): ReactElement {
       <DividedList>
         <KatoriSizeRow />
         <RegionRow region={settings.region} onChange={region => updateSettings({ region })} />
+        <RemindersRow />
       </DividedList>
     </Section>
   );

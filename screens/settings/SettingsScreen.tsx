@@ -4,6 +4,7 @@ import { MedicalNotice } from '../../components/MedicalNotice';
 import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
 import { AboutSection } from './AboutSection';
+import { DataSection } from './DataSection';
 import { HouseholdSection } from './HouseholdSection';
 import { KitchenSection } from './KitchenSection';
 
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
     <Screen hasTabBar header={<TabTitle title="Settings" />}>
       <HouseholdSection />
       <KitchenSection />
+      <DataSection />
       <AboutSection />
       <MedicalNotice />
     </Screen>

@@ -5,6 +5,7 @@ import { getDayKey } from '../../domain/days';
 import type { BatchIngredient, StoredBatch } from '../../domain/entities/batch';
 import type { Member } from '../../domain/entities/member';
 import type { ServingWithDish } from '../../domain/entities/serving';
+import { findServingMember, getMemberLabel } from '../../domain/labels';
 import { getBatchNutrients, nutrientNames, type Nutrients } from '../../domain/nutrition';
 import { getBatchStatus, getRemainingKatoris } from '../../domain/portions';
 
@@ -34,14 +35,6 @@ function getNutrientCells(nutrients: Nutrients): Cell[] {
   return nutrientNames.map(name => roundToTenth(nutrients[name]));
 }
 
-function getMemberCell(memberId: string | null, members: Member[]): string {
-  if (memberId === null) {
-    return 'Visitors';
-  }
-  const member = members.find(({ id }) => id === memberId);
-  return member?.deletedAt === null ? member.name : `${member?.name ?? 'Member'} (removed)`;
-}
-
 function describeLine({ name, grams }: BatchIngredient): string {
   return grams === 0 ? name : `${name} ${roundToTenth(grams)} g`;
 }
@@ -51,7 +44,7 @@ export function formatServingsCsv(servings: ServingWithDish[], members: Member[]
     ['Date', 'Time', 'Member', 'Dish', 'Count', 'Unit', ...NUTRIENT_HEADERS, 'Pot ID'],
     servings.map(serving => [
       ...getTimeCells(serving.servedAt),
-      getMemberCell(serving.memberId, members),
+      getMemberLabel(findServingMember(members, serving.memberId)),
       serving.dishName,
       serving.katoris,
       serving.portionUnit,

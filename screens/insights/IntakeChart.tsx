@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from '../../components/Typography';
+import { getDayStart, type DayKey } from '../../domain/days';
+import type { Member } from '../../domain/entities/member';
+import type { DayIntake } from '../../domain/intakeInsights';
+import { getNutrientUnit } from '../../domain/labels';
+import type { NutrientName } from '../../domain/nutrition';
+import type { PeriodUnit } from '../../domain/periods';
+import { getTargetsOnDay, targetFieldByNutrient } from '../../domain/targets';
+import { useFormats } from '../../hooks/useFormats';
+import { useTodayKey } from '../../hooks/useTodayKey';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { DayBar } from './DayBar';
+import { TargetLine } from './TargetLine';
+
+const DAYS_PER_MONTH_LABEL = 7;
+
+interface IntakeChartProps {
+  member: Member;
+  days: DayIntake[];
+  nutrient: NutrientName;
+  unit: PeriodUnit;
+}
+
+function AxisLabels({ days, unit }: Pick<IntakeChartProps, 'days' | 'unit'>): ReactElement {
+  const isWeek = unit === 'week';
+  const step = isWeek ? 1 : DAYS_PER_MONTH_LABEL;
+  return (
+    <View aria-hidden className="flex-row">
+      {days.map(
+        ({ dayKey }, index) =>
+          index % step === 0 && (
+            <Typography
+              key={dayKey}
+              variant="caption"
+              color="foreground-muted"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className={isWeek ? 'text-center' : 'text-left'}
+              style={{ flex: Math.min(step, days.length - index) }}
+            >
+              {format(getDayStart(dayKey), isWeek ? 'EEEEE' : 'd')}
+            </Typography>
+          ),
+      )}
+    </View>
+  );
+}
+
+export function IntakeChart({ member, days, nutrient, unit }: IntakeChartProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatInteger, formatLongDate } = useFormats();
+  const todayKey = useTodayKey();
+  const unitLabel = getNutrientUnit(nutrient);
+  const bars = days.map(({ dayKey, nutrients }) => ({
+    dayKey,
+    value: nutrients[nutrient],
+    target: getTargetsOnDay(member, dayKey)[targetFieldByNutrient[nutrient]],
+  }));
+  const maxValue = Math.max(1, ...bars.flatMap(({ value, target }) => [value, target]));
+  const latestTarget = bars.at(-1)?.target;
+
+  function openDay(dayKey: DayKey): void {
+    navigation.navigate('Tabs', { screen: 'Today', params: { dayKey } });
+  }
+
+  function describeBar({ dayKey, value, target }: (typeof bars)[number]): string {
+    const targetText = target > 0 ? ` of ${formatInteger(target)}` : '';
+    return `${formatLongDate(dayKey, todayKey)}: ${formatInteger(value)}${targetText} ${unitLabel}`;
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Typography variant="caption" color="foreground-muted" className="text-right">
+        {latestTarget
+          ? `Target ${formatInteger(latestTarget)} ${unitLabel}`
+          : `Highest ${formatInteger(Math.max(...bars.map(bar => bar.value)))} ${unitLabel}`}
+      </Typography>
+      <View className="h-28 flex-row">
+        <TargetLine fractions={bars.map(({ target }) => target / maxValue)} />
+        {bars.map((bar, index) => (
+          <DayBar
+            // Keyed by position, so that bars animate from one period to the next.
+            key={index}
+            label={describeBar(bar)}
+            fraction={bar.value / maxValue}
+            color={nutrient === 'kcal' ? 'primary' : nutrient}
+            isNarrow={unit === 'month'}
+            isIncomplete={bar.dayKey === todayKey}
+            onPress={bar.dayKey <= todayKey ? () => openDay(bar.dayKey) : undefined}
+          />
+        ))}
+      </View>
+      <AxisLabels days={days} unit={unit} />
+    </View>
+  );
+}

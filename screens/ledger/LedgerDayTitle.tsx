@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SectionTitle } from '../../components/SectionTitle';
+import { pluralizeNoun } from '../../domain/formats';
+import type { LedgerDay } from '../../domain/ledgerDays';
+import { useFormats } from '../../hooks/useFormats';
+import { useTodayKey } from '../../hooks/useTodayKey';
+
+export function LedgerDayTitle({ day }: { day: LedgerDay }): ReactElement {
+  const { formatInteger, formatRelativeDay } = useFormats();
+  const todayKey = useTodayKey();
+  const details = [
+    day.batchCount > 0 && `${day.batchCount} ${pluralizeNoun(day.batchCount, 'pot')}`,
+    day.eatenKcal > 0 && `${formatInteger(day.eatenKcal)} kcal eaten`,
+  ];
+  return (
+    <View className="px-page">
+      <SectionTitle
+        title={formatRelativeDay(day.dayKey, todayKey)}
+        detail={details.filter(Boolean).join(' · ')}
+      />
+    </View>
+  );
+}
