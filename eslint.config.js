@@ -114,7 +114,7 @@ module.exports = [
     directories: reactDirectories,
     patterns: [nativeModuleImports, reactImports],
   }),
-  restrictImports(['services/native/**/*.{ts,tsx}'], { directories: reactDirectories }),
+  restrictImports(['services/native/**/*.{ts,tsx}'], { directories: ['screens', 'hooks', 'db'] }),
   restrictImports(['domain/**/*.ts'], {
     directories: [...reactDirectories, 'db', 'services', 'theme'],
     patterns: [nativeModuleImports, reactImports],

@@ -40,7 +40,7 @@ function createNativeProject(platform) {
     ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@react-native|@react-navigation|@shopify|lucide-|nativewind|react-native|standard-navigation|uuid/))',
+      '/node_modules/(?!(@notifee|@sentry|@react-native|@react-navigation|@shopify|lucide-|nativewind|react-native|standard-navigation|uuid/))',
     ],
   };
 }

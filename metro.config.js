@@ -1,7 +1,13 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
+const { loadBuildSettings } = require('./buildSettings');
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the settings, so a change must invalidate the cache.
+  cacheVersion: JSON.stringify(loadBuildSettings()),
+  resolver: { blockList: [/[\\/]server[\\/]\.venv[\\/]/] },
 });
+
+module.exports = withNativeWind(withSentryConfig(config), { input: './global.css', inlineRem: 16 });

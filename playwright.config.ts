@@ -1,18 +1,18 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/findChromium';
-import { readPort } from './dev/ports';
 
 const TIME_ZONE = 'Asia/Kolkata';
 
 // Seeding runs the app's repositories in this process, so it needs the browser's time zone.
 process.env.TZ = TIME_ZONE;
 
-const previewPort = readPort('E2E_PORT', 5180);
-const serverEnvironment = {
-  PREVIEW_PORT: String(previewPort),
-  API_PORT: String(previewPort + 1),
-  SMTP_PORT: String(previewPort + 2),
+const previewPort = Number(process.env.E2E_PORT ?? 5180);
+const apiPort = previewPort + 1;
+const serverOptions = {
+  env: { PREVIEW_PORT: String(previewPort), API_PORT: String(apiPort) },
+  timeout: 300_000,
+  reuseExistingServer: Boolean(process.env.E2E_REUSE_SERVERS),
 };
 
 const phoneSizes = [
@@ -47,12 +47,14 @@ export default defineConfig({
   ],
   webServer: [
     {
-      name: 'preview',
-      command: 'npm run preview:static',
-      env: serverEnvironment,
-      port: previewPort,
-      timeout: 300_000,
-      reuseExistingServer: Boolean(process.env.E2E_REUSE_SERVERS),
+      ...serverOptions,
+      name: 'api',
+      command: 'exec poetry run python -m dev.e2e',
+      cwd: 'server',
+      url: `http://127.0.0.1:${apiPort}/health`,
+      // Lets the server drop its database.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
     },
+    { ...serverOptions, name: 'preview', command: 'npm run preview:static', port: previewPort },
   ],
 });

@@ -4,10 +4,11 @@ import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
-import { ports } from '../ports.ts';
-import { hasOfflineCookie } from './offlineCookie.ts';
+import { hasOfflineCookie } from './offlineCookie.mts';
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
+const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
+const apiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -23,14 +24,15 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 20_000,
   },
-  preview: { port: ports.preview },
+  preview: { port: previewPort },
   server: {
     host: '127.0.0.1',
-    port: ports.preview,
+    port: previewPort,
     strictPort: true,
     proxy: {
+      '/dev/mail': apiUrl,
       '/api': {
-        target: `http://127.0.0.1:${ports.api}`,
+        target: apiUrl,
         ws: true,
         rewrite: url => url.replace(/^\/api/, ''),
         bypass(request) {

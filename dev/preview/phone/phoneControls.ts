@@ -1,6 +1,6 @@
 import { FakeConnectivity } from '../../FakeConnectivity';
 import { FakeNotifications } from '../../FakeNotifications';
-import { hasOfflineCookie, OFFLINE_COOKIE_NAME } from '../offlineCookie';
+import { hasOfflineCookie, OFFLINE_COOKIE_NAME } from '../offlineCookie.mts';
 import { NOTIFICATION_STATE_KEY } from './storage';
 import { showNotification } from './systemBars';
 

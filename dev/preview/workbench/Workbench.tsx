@@ -5,6 +5,7 @@ import { addSampleHousehold } from '../../sampleHousehold/addSampleHousehold';
 import { openSqlJsDatabase } from '../openSqlJsDatabase';
 import type { PhoneControls } from '../phone/phoneControls';
 import { installApp } from '../phone/storage';
+import { CaughtMail } from './CaughtMail';
 import { NetworkControls } from './NetworkControls';
 import { NotificationControls } from './NotificationControls';
 
@@ -73,6 +74,7 @@ export function Workbench(): ReactElement {
             <NotificationControls phone={phone} />
           </>
         )}
+        <CaughtMail />
       </aside>
     </main>
   );

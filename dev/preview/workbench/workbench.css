@@ -93,3 +93,12 @@ input[type='checkbox'] {
   height: 18px;
   accent-color: #b0461c;
 }
+
+fieldset p {
+  width: 100%;
+  overflow-wrap: anywhere;
+}
+
+a {
+  color: light-dark(#b0461c, #f28e5f);
+}

@@ -81,25 +81,28 @@ export class Phone {
     await this.page.locator('.picker').getByRole('button', { name: 'OK' }).click();
   }
 
-  /** Returns the number of taps, edited fields and Enter presses that `runSteps` makes. */
+  /** Counts each tap and each typed field, with its return key, that `runSteps` makes. */
   async countActions(runSteps: () => Promise<void>): Promise<number> {
     const counter = await this.page.evaluateHandle(() => {
-      const state = { actionCount: 0, activeTarget: null };
-      window.addEventListener('pointerdown', countTap, true);
-      window.addEventListener('input', countEdit, true);
-      window.addEventListener('keydown', countEnter, true);
-      function countTap(event) {
+      const state = { actionCount: 0, editedField: null };
+      function countAction(editedField) {
         state.actionCount += 1;
-        state.activeTarget = event.target;
+        state.editedField = editedField;
       }
-      function countEdit(event) {
-        if (event.target !== state.activeTarget) {
-          countTap(event);
+      function handleInput({ target }) {
+        if (target !== state.editedField) {
+          countAction(target);
         }
       }
-      function countEnter(event) {
-        state.actionCount += event.key === 'Enter' ? 1 : 0;
+      function handleKeyDown({ key, target }) {
+        if (key === 'Enter') {
+          handleInput({ target });
+          state.editedField = null;
+        }
       }
+      window.addEventListener('pointerdown', ({ target }) => countAction(target), true);
+      window.addEventListener('input', handleInput, true);
+      window.addEventListener('keydown', handleKeyDown, true);
       return state;
     });
     await runSteps();

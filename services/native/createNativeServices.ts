@@ -1,0 +1,37 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import BootSplash from 'react-native-bootsplash';
+import { v4 as generateUuid } from 'uuid';
+
+import type { Services } from '../services';
+import { createNativeConnectivity } from './connectivity';
+import { startCrashReporter } from './crashReporter';
+import { NativeDateTimePicker } from './DateTimePicker';
+import { nativeDeviceLocale } from './deviceLocale';
+import { nativeFileSharing } from './fileSharing';
+import { nativeKeychain } from './keychain';
+import { createNativeNotifications } from './notifications';
+import { openNativeSqlExecutor } from './sqlExecutor';
+
+interface NativeOptions extends Pick<Services, 'apiUrl' | 'billing'> {
+  sentryDsn?: string;
+}
+
+/** Call once, outside any component: Android also starts the app without a screen. */
+export function createNativeServices({ apiUrl, billing, sentryDsn }: NativeOptions): Services {
+  const crashReporter = startCrashReporter(sentryDsn);
+  return {
+    apiUrl,
+    billing,
+    connectivity: createNativeConnectivity(),
+    crashReporter,
+    DateTimePicker: NativeDateTimePicker,
+    deviceLocale: nativeDeviceLocale,
+    fileSharing: nativeFileSharing,
+    generateId: () => generateUuid(),
+    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    keychain: nativeKeychain,
+    keyValueStore: createAsyncStorage('degchi'),
+    notifications: createNativeNotifications(crashReporter),
+    openSqlExecutor: openNativeSqlExecutor,
+  };
+}
