@@ -4,6 +4,14 @@ import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from './DateTimePicker';
 
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { NativeModules } = require('react-native');
+  for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+    NativeModules[`RNC${name}`] = {};
+  }
+  return jest.requireActual('@react-native-community/datetimepicker');
+});
+
 const initialValue = new Date(2027, 0, 10, 13, 0);
 const pickedValue = new Date(2027, 0, 9, 13, 0);
 

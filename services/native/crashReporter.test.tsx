@@ -20,6 +20,7 @@ const nativeModule = Object.assign(NativeModules.RNSentry, {
   addListener() {},
   captureEnvelope: jest.fn(async () => true),
   closeNativeSdk: async () => {},
+  disableNativeFramesTracking() {},
   fetchModules: async () => null,
   fetchNativeDeviceContexts: async () => ({ breadcrumbs: [{ message: privateText }] }),
   fetchNativeRelease: async () => ({ id: 'app.degchi', version: '1.0.0', build: '1' }),
