@@ -70,8 +70,7 @@ export function Stepper({
   const { variant, characterWidth, buttonClass } = SIZES[size];
 
   // Text such as "1." stays as typed, unless the value has since been changed from outside.
-  const isTypedTextCurrent =
-    typedText !== null && [null, value].includes(parseNumber(typedText, locale));
+  const isTypedTextCurrent = typedText !== null && parseNumber(typedText, locale) === value;
   const valueText = value === null ? '' : formatInputNumber(value);
   const text = isTypedTextCurrent ? typedText : valueText;
   const stepCount = (value ?? 0) / step;

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderComponent } from '../test/renderComponent';
+import { SelectField } from './SelectField';
+
+const OPTIONS = [
+  { value: 'katori', label: 'Katoris' },
+  { value: 'piece', label: 'Pieces' },
+];
+
+async function openList(onChange = jest.fn()) {
+  const { user } = await renderComponent(
+    <SelectField label="Unit" options={OPTIONS} value="katori" onChange={onChange} />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Unit, Katoris' }));
+  return user;
+}
+
+test('the list marks the current value', async () => {
+  await openList();
+
+  expect(await screen.findByRole('radio', { name: 'Katoris' })).toBeChecked();
+});
+
+test('choosing an option reports it once and closes the list', async () => {
+  const onChange = jest.fn();
+  const user = await openList(onChange);
+
+  await user.press(await screen.findByRole('radio', { name: 'Pieces' }));
+
+  expect(onChange.mock.calls).toEqual([['piece']]);
+  expect(screen.queryByRole('radio')).toBeNull();
+});

@@ -1,0 +1,27 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ page, phone }) => {
+  await phone.startAsGuest();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Add member' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ravi');
+});
+
+test('pressing Save twice adds one member', async ({ page }) => {
+  await page.getByRole('button', { name: 'Save member' }).dblclick();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page.getByRole('group', { name: 'Ravi’s day' })).toHaveCount(1);
+});
+
+test('the focused field and Save stay visible when a keyboard takes the space', async ({
+  page,
+}) => {
+  const fatField = page.getByRole('textbox', { name: 'Fat' });
+  await fatField.click();
+
+  await page.setViewportSize({ width: 360, height: 380 });
+
+  await expect(fatField).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Save member' })).toBeInViewport({ ratio: 1 });
+});
