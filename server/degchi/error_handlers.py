@@ -23,11 +23,17 @@ from degchi.errors import (
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 5
+DATABASE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
 FRAMEWORK_ERRORS: dict[int, type[ServiceError]] = {
     404: NotFoundError,
     405: MethodNotAllowedError,
     413: RequestTooLargeError,
 }
+
+
+def convert_database_error(error: Exception) -> ServiceError:
+    logger.error("%s %s", DatabaseUnavailableError.message, error)
+    return DatabaseUnavailableError()
 
 
 def build_error_response(error: ServiceError) -> JSONResponse:
@@ -54,12 +60,11 @@ def register_error_handlers(app: FastAPI) -> None:
         error.headers = exception.headers
         return build_error_response(error)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("%s %s", DatabaseUnavailableError.message, error)
-        return build_error_response(DatabaseUnavailableError())
+        return build_error_response(convert_database_error(error))
+
+    for error_type in DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)
 
     # Starlette re-raises the exception after this handler, so the ASGI server logs it.
     @app.exception_handler(Exception)

@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -16,6 +17,7 @@ from degchi.entitlements.stores.base import StoreClients
 from degchi.error_handlers import register_error_handlers
 from degchi.errors import describe_errors
 from degchi.exports.router import router as exports_router
+from degchi.pages.router import router as pages_router
 from degchi.sync.router import router as sync_router
 
 
@@ -49,4 +51,6 @@ def create_app(settings: Settings, store_clients: StoreClients) -> FastAPI:
     app.include_router(entitlements_router)
     app.include_router(sync_router)
     app.include_router(exports_router)
+    app.include_router(pages_router)
+    app.mount("/static", StaticFiles(packages=[("degchi.pages", "static")]))
     return app

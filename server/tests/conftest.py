@@ -1,4 +1,5 @@
 import secrets
+from datetime import UTC, datetime, timedelta
 from functools import partial
 
 import pytest
@@ -10,6 +11,8 @@ from degchi.config import Settings
 from degchi.database import Base, parse_database_url
 from degchi.main import create_app
 from dev.database import create_temporary_database, migrate_database
+from dev.fake_stores.stores import FakeStores
+from dev.mail_catcher import MailCatcher, find_free_port, run_smtp_server
 from tests.users import create_signed_in_user
 
 
@@ -46,14 +49,28 @@ def settings(database_url, tmp_path):
         operator_name="Degchi Test Kitchen",
         support_email="support@example.com",
         smtp_host="127.0.0.1",
+        smtp_port=find_free_port(),
         smtp_security="none",
         mail_from="Degchi <hello@example.com>",
     )
 
 
 @pytest.fixture
-def app(settings, database):
-    return create_app(settings, store_clients={})
+def mail_catcher(settings, tmp_path):
+    """Runs the SMTP server of `settings`. Without this fixture, sending mail fails."""
+    catcher = MailCatcher(tmp_path / "maildir")
+    with run_smtp_server(catcher, settings.smtp_port):
+        yield catcher
+
+
+@pytest.fixture
+def fake_stores(settings, tmp_path):
+    return FakeStores(settings, tmp_path / "purchases")
+
+
+@pytest.fixture
+def app(settings, database, fake_stores):
+    return create_app(settings, fake_stores.clients)
 
 
 @pytest.fixture
@@ -76,3 +93,20 @@ def free_user(create_user):
 @pytest.fixture
 def plus_user(create_user):
     return create_user(has_plus=True)
+
+
+@pytest.fixture
+def request_code(client, mail_catcher):
+    """`request_code(email)` asks for a sign-in code and returns it from the caught mail."""
+
+    def request_and_read_code(email):
+        client.post("/auth/code", json={"email": email}).raise_for_status()
+        return mail_catcher.list_mail()[0].code
+
+    return request_and_read_code
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """`advance_time(minutes=10)` moves the clock of every thread forward."""
+    return lambda **duration: time_machine.move_to(datetime.now(UTC) + timedelta(**duration))

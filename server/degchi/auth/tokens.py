@@ -14,8 +14,6 @@ import jwt
 from degchi.auth.errors import InvalidTokenError
 from degchi.config import Settings
 
-ALGORITHM = "HS256"
-
 
 class TokenType(StrEnum):
     ACCESS = "degchi:access"
@@ -30,13 +28,15 @@ class TokenClaims:
     expires_at: datetime | None = None
 
 
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), "HS256")
+
+
 def _encode_token(
     settings: Settings, token_type: TokenType, claims: TokenClaims, **extra_claims: object
 ) -> str:
     payload = {"aud": token_type, "sub": str(claims.user_id), "sid": str(claims.session_id)}
-    return jwt.encode(
-        {**payload, **extra_claims}, settings.secret_key.get_secret_value(), ALGORITHM
-    )
+    return jwt.encode({**payload, **extra_claims}, _load_signing_key(settings))
 
 
 def encode_access_token(settings: Settings, claims: TokenClaims) -> str:
@@ -51,9 +51,7 @@ def encode_refresh_token(settings: Settings, claims: TokenClaims, nonce: str) ->
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
     try:
-        payload = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=token_type
-        )
+        payload = jwt.decode(token, _load_signing_key(settings), audience=token_type)
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     return TokenClaims(

@@ -24,7 +24,7 @@ class Signer:
 
     def sign_payload(self, payload: dict[str, Any]) -> str:
         x5c = [base64.b64encode(item.public_bytes(Encoding.DER)).decode() for item in self.chain]
-        return jwt.encode(payload, self.key, "ES256", {"x5c": x5c})
+        return jwt.encode(payload, jwt.Key.load(self.key, "ES256"), headers={"x5c": x5c})
 
 
 def create_signer(

@@ -21,13 +21,14 @@ from dev.fake_stores.purchases import FakePurchase, FakePurchaseRepository
 
 @cache
 def create_apple_credentials() -> AppleCredentials:
-    private_key = ec.generate_private_key(ec.SECP256R1())
-    return AppleCredentials("fake-issuer", "FAKEKEY", private_key, ROOT.chain[0])
+    signing_key = jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), "ES256")
+    return AppleCredentials("fake-issuer", "FAKEKEY", signing_key, ROOT.chain[0])
 
 
 @cache
 def create_google_credentials() -> GoogleCredentials:
-    return GoogleCredentials("fake@example.com", rsa.generate_private_key(65537, 2048))
+    signing_key = jwt.Key.load(rsa.generate_private_key(65537, 2048), "RS256")
+    return GoogleCredentials("fake@example.com", signing_key)
 
 
 class FakeStores:

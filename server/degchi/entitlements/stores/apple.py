@@ -8,7 +8,6 @@ from datetime import UTC, datetime, timedelta
 import httpx
 import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 
 from degchi.entitlements.errors import InvalidPurchaseError
 from degchi.entitlements.models import EntitlementStatus, Store
@@ -44,7 +43,7 @@ REFUSAL_CODES = {INVALID_TRANSACTION_ID, ACCOUNT_NOT_FOUND, APP_NOT_FOUND, TRANS
 class AppleCredentials:
     issuer_id: str
     key_id: str
-    private_key: EllipticCurvePrivateKey
+    signing_key: jwt.Key
     root_certificate: x509.Certificate
 
 
@@ -120,7 +119,7 @@ class AppleClient:
             "bid": self.bundle_id,
         }
         headers = {"kid": self.credentials.key_id}
-        return jwt.encode(claims, self.credentials.private_key, "ES256", headers)
+        return jwt.encode(claims, self.credentials.signing_key, headers=headers)
 
     def _is_plus_subscription(self, subscription: Subscription, environment: str) -> bool:
         transaction = subscription.signed_transaction_info

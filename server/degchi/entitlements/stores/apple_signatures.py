@@ -49,7 +49,7 @@ def _decode_with_chain(token: str, root_certificate: x509.Certificate) -> dict[s
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise ValueError("The leaf certificate has no elliptic-curve key.")
-    payload = jwt.decode(token, public_key, ["ES256"])
+    payload = jwt.decode(token, jwt.Key.load(public_key, "ES256"))
 
     # A device can hold a transaction for longer than its signing certificate is valid.
     signed_at = datetime.fromtimestamp(payload["signedDate"] / 1000, UTC)

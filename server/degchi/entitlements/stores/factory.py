@@ -2,10 +2,8 @@
 
 import json
 
+import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 
 from degchi.config import AppleSettings, GoogleSettings, Settings
 from degchi.entitlements.models import Store
@@ -31,17 +29,20 @@ def create_store_clients(settings: Settings) -> StoreClients:
     return clients
 
 
+def _load_signing_key(pem: str, algorithm: str, setting_name: str) -> jwt.Key:
+    try:
+        return jwt.Key.load(pem, algorithm)
+    except jwt.InvalidKeyError as error:
+        raise ValueError(f"{setting_name} must hold a PEM private key for {algorithm}.") from error
+
+
 def _load_apple_credentials(apple: AppleSettings) -> AppleCredentials:
-    private_key = load_pem_private_key(apple.private_key_file.read_bytes(), password=None)
-    if not isinstance(private_key, EllipticCurvePrivateKey):
-        raise ValueError("APPLE__PRIVATE_KEY_FILE must hold an elliptic-curve key (.p8).")
+    key = _load_signing_key(apple.private_key_file.read_text(), "ES256", "APPLE__PRIVATE_KEY_FILE")
     root_certificate = x509.load_der_x509_certificate(apple.root_certificate_file.read_bytes())
-    return AppleCredentials(apple.issuer_id, apple.key_id, private_key, root_certificate)
+    return AppleCredentials(apple.issuer_id, apple.key_id, key, root_certificate)
 
 
 def _load_google_credentials(google: GoogleSettings) -> GoogleCredentials:
-    service_account = json.loads(google.service_account_file.read_text())
-    private_key = load_pem_private_key(service_account["private_key"].encode(), password=None)
-    if not isinstance(private_key, RSAPrivateKey):
-        raise ValueError("GOOGLE__SERVICE_ACCOUNT_FILE must hold an RSA key.")
-    return GoogleCredentials(service_account["client_email"], private_key)
+    account = json.loads(google.service_account_file.read_text())
+    key = _load_signing_key(account["private_key"], "RS256", "GOOGLE__SERVICE_ACCOUNT_FILE")
+    return GoogleCredentials(account["client_email"], key)

@@ -5,7 +5,6 @@ from datetime import UTC, datetime, timedelta
 
 import httpx
 import jwt
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 
 from degchi.entitlements.errors import InvalidPurchaseError
 from degchi.entitlements.models import EntitlementStatus, Store
@@ -40,7 +39,7 @@ FINAL_STATES = {"SUBSCRIPTION_STATE_EXPIRED", "SUBSCRIPTION_STATE_PENDING_PURCHA
 @dataclass(frozen=True)
 class GoogleCredentials:
     client_email: str
-    private_key: RSAPrivateKey
+    signing_key: jwt.Key
 
 
 @dataclass(frozen=True)
@@ -112,7 +111,7 @@ class GoogleClient:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self.credentials.private_key, "RS256"),
+            "assertion": jwt.encode(claims, self.credentials.signing_key),
         }
         response = await client.post(TOKEN_URL, data=form)
         reply = AccessTokenResponse.model_validate_json(response.raise_for_status().content)
