@@ -1,5 +1,6 @@
 import gc
 
+import kombu.pools
 import pytest
 from sqlalchemy import func, select, text, update
 
@@ -15,7 +16,7 @@ def celery_app(settings):
     with create_celery_app(settings, store_clients={}) as app:
         prepare_broker(app, settings)
         yield app
-        app.pool.force_close_all()
+    kombu.pools.reset()
     # kombu never closes its sessions; collect them while their database still exists.
     gc.collect()
 
