@@ -1,4 +1,6 @@
+import type { PortionUnit } from './entities/batch';
 import type { Member } from './entities/member';
+import type { Formats } from './formats';
 import type { NutrientName } from './nutrition';
 
 export const nutrientLabels: Record<NutrientName, string> = {
@@ -29,4 +31,8 @@ export function getMemberLabel(member: Member | null | undefined): string {
     return 'Removed member';
   }
   return member.deletedAt === null ? member.name : `${member.name} (removed member)`;
+}
+
+export function describeServedPortions(count: number, unit: PortionUnit, formats: Formats): string {
+  return `${formats.formatPortions(count, unit)} already served`;
 }

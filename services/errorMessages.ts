@@ -1,4 +1,5 @@
 import type { Formats } from '../domain/formats';
+import { describeServedPortions } from '../domain/labels';
 import { RuleViolationError, type RuleViolation } from '../domain/ledgerRules';
 
 function describeViolation(violation: RuleViolation, formats: Formats): string {
@@ -8,7 +9,7 @@ function describeViolation(violation: RuleViolation, formats: Formats): string {
         ? `No ${violation.batch.portionUnit}s left`
         : `Only ${formats.formatPortions(violation.availableKatoris, violation.batch.portionUnit)} left`;
     case 'yieldBelowServed':
-      return `${formats.formatPortions(violation.servedKatoris, violation.batch.portionUnit)} already served`;
+      return describeServedPortions(violation.servedKatoris, violation.batch.portionUnit, formats);
     case 'batchClosed':
       return `${violation.batch.dishName} is marked ${violation.batch.status}. Reopen it to serve more.`;
     case 'servedBeforeCooked':

@@ -1,0 +1,33 @@
+import { Mutex } from 'async-mutex';
+
+import { storedDraftSchema, type StoredDraft } from '../domain/draft/storedDraft';
+import type { KeyValueStore } from '../services/keyValueStore';
+
+/** A draft is written on every keystroke, and the key-value store does not order its calls. */
+const lock = new Mutex();
+
+/** There is one draft for a new batch, and one for each edited batch. */
+function getDraftKey(batchId: string | undefined): string {
+  return `ledger:batchDraft:${batchId ?? 'new'}`;
+}
+
+/** Returns null also for a draft in another app version's format, which must not block the editor. */
+export async function readBatchDraft(
+  keyValueStore: KeyValueStore,
+  batchId: string | undefined,
+): Promise<StoredDraft | null> {
+  const json = await lock.runExclusive(() => keyValueStore.getItem(getDraftKey(batchId)));
+  return json === null ? null : (storedDraftSchema.safeParse(JSON.parse(json)).data ?? null);
+}
+
+/** A null `draft` deletes the stored one. */
+export function writeBatchDraft(
+  keyValueStore: KeyValueStore,
+  batchId: string | undefined,
+  draft: StoredDraft | null,
+): Promise<void> {
+  const key = getDraftKey(batchId);
+  return lock.runExclusive(() =>
+    draft ? keyValueStore.setMany({ [key]: JSON.stringify(draft) }) : keyValueStore.removeMany([key]),
+  );
+}

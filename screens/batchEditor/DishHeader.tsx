@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { DishArtwork } from '../../components/artwork/DishArtwork';
+import { DateTimeRow } from '../../components/DateTimeRow';
+import { FieldError } from '../../components/FieldError';
+import { type InputHandle, ThemedInput } from '../../components/ThemedInput';
+import { getDishKind } from '../../domain/dishKind';
+import { isResolvedLine } from '../../domain/draft/draftLine';
+import type { DraftState } from './useBatchDraft';
+
+/** A longer name is set in smaller type, so that more of it fits. */
+const MAX_LARGE_NAME_LENGTH = 18;
+
+interface DishHeaderProps {
+  state: DraftState;
+  inputRef: Ref<InputHandle>;
+  error?: string;
+  onSubmit: () => void;
+}
+
+export function DishHeader({ state, inputRef, error, onSubmit }: DishHeaderProps): ReactElement {
+  const { draft, updateDraft } = state;
+  const lines = draft.lines.filter(isResolvedLine);
+  const isBlank = draft.dishName === '' && draft.lines.length === 0;
+
+  return (
+    <View>
+      <View className="flex-row items-center gap-3">
+        <DishArtwork kind={isBlank ? 'empty' : getDishKind({ ...draft, lines })} size={64} />
+        <View className="flex-1">
+          <ThemedInput
+            ref={inputRef}
+            label="Dish name"
+            placeholder="What’s cooking?"
+            variant={draft.dishName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'figure'}
+            value={draft.dishName}
+            onChangeText={dishName => updateDraft({ dishName })}
+            accessibilityHint={error}
+            autoFocus={isBlank}
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={onSubmit}
+            className="z-10 w-full py-0"
+          />
+          <FieldError message={error} />
+          <View className={error ? undefined : '-mb-1 -mt-3.5'}>
+            <DateTimeRow
+              label="Cooked"
+              variant="inline"
+              value={draft.cookedAt}
+              onChange={cookedAt => updateDraft({ cookedAt })}
+            />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}

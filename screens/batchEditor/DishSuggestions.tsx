@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { HorizontalScroller } from '../../components/HorizontalScroller';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { Typography } from '../../components/Typography';
+import { useServices } from '../../contexts/ServicesContext';
+import { createDishFromTemplate, findTemplates } from '../../domain/catalog/dishTemplate';
+import { getDayKey } from '../../domain/days';
+import { getDishKind } from '../../domain/dishKind';
+import { applyDish, createDishFromBatch, type RepeatedDish } from '../../domain/draft/batchDraft';
+import { normalizeText } from '../../domain/text';
+import { useEarlierDishes } from '../../hooks/useDishes';
+import { useFormats } from '../../hooks/useFormats';
+import { useTodayKey } from '../../hooks/useTodayKey';
+import { DishTile } from './DishTile';
+import type { DraftProps } from './useBatchDraft';
+
+const MAX_SUGGESTION_COUNT = 10;
+
+/** Offers the household's earlier dishes, then the templates. A choice fills the whole form. */
+export function DishSuggestions({ state, context }: DraftProps): ReactElement | null {
+  const { dishName } = state.draft;
+  const { generateId, ingredientSource } = useServices();
+  const { formatRelativeDay } = useFormats();
+  const todayKey = useTodayKey();
+  const { data: batches, isError, refetch } = useEarlierDishes(dishName);
+
+  function chooseDish(dish: RepeatedDish): void {
+    Keyboard.dismiss();
+    state.setDraft(draft => applyDish(draft, dish));
+  }
+
+  if (isError) {
+    const action = { label: 'Try again', onPress: refetch };
+    return <NoticeBanner message="Your earlier dishes didn’t load." action={action} />;
+  }
+  if (!batches) {
+    return null;
+  }
+  const templates = findTemplates(ingredientSource.listTemplates(), dishName)
+    .filter(({ name }) => !batches.some(({ dishKey }) => dishKey === normalizeText(name)))
+    .slice(0, MAX_SUGGESTION_COUNT - batches.length);
+  if (batches.length + templates.length === 0) {
+    return null;
+  }
+
+  return (
+    <View className="gap-1">
+      <Typography role="heading" variant="secondaryBold" color="foreground-muted">
+        {batches.length > 0 ? 'Cook again' : 'Start from an everyday dish'}
+      </Typography>
+      <HorizontalScroller>
+        {batches.map(batch => (
+          <DishTile
+            key={batch.id}
+            name={batch.dishName}
+            caption={formatRelativeDay(getDayKey(batch.cookedAt), todayKey)}
+            kind={getDishKind(batch)}
+            onPress={() => chooseDish(createDishFromBatch(batch, context, generateId))}
+          />
+        ))}
+        {templates.map(template => (
+          <DishTile
+            key={template.id}
+            name={template.name}
+            caption="Everyday dish"
+            kind={getDishKind({ dishName: template.name, portionUnit: template.portionUnit })}
+            onPress={() => chooseDish(createDishFromTemplate(template, { ...context, generateId }))}
+          />
+        ))}
+      </HorizontalScroller>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { type ReactElement, useState } from 'react';
+
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { showUndoToast } from '../../components/toast';
+import type { DraftState } from './useBatchDraft';
+
+interface RestoredDraftBannerProps {
+  state: DraftState;
+  isEditing: boolean;
+}
+
+export function RestoredDraftBanner({ state, isEditing }: RestoredDraftBannerProps): ReactElement | null {
+  const { draft, initialDraft, setDraft } = state;
+  const [isCleared, setIsCleared] = useState(false);
+  const requestedDish = isEditing ? '' : initialDraft.dishName;
+
+  function clearDraft(): void {
+    setDraft(initialDraft);
+    setIsCleared(true);
+    showUndoToast('Draft cleared', () => {
+      setDraft(draft);
+      setIsCleared(false);
+    });
+  }
+
+  if (isCleared) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      tone="neutral"
+      icon={History}
+      message={
+        requestedDish
+          ? `You hadn’t saved this pot. Finish it, or start over with ${requestedDish}.`
+          : 'Picked up where you left off.'
+      }
+      action={{ label: 'Start over', onPress: clearDraft }}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
+import { Section } from '../../components/Section';
+import { SelectField } from '../../components/SelectField';
+import { Stepper } from '../../components/Stepper';
+import { TextField } from '../../components/TextField';
+import type { InputHandle } from '../../components/ThemedInput';
+import { Typography } from '../../components/Typography';
+import { getDraftYield, toggleYieldMode } from '../../domain/draft/draftYield';
+import type { PortionUnit } from '../../domain/entities/batch';
+import { limits } from '../../domain/limits';
+import { PORTION_STEP } from '../../domain/portions';
+import { getUnitMl } from '../../domain/units';
+import { useFormats } from '../../hooks/useFormats';
+import type { DraftProps } from './useBatchDraft';
+
+const UNIT_OPTIONS: { value: PortionUnit; label: string }[] = [
+  { value: 'katori', label: 'Katoris' },
+  { value: 'piece', label: 'Pieces' },
+  { value: 'cup', label: 'Cups' },
+];
+const VOLUME_UNIT_OPTIONS = UNIT_OPTIONS.filter(({ value }) => value !== 'piece');
+
+interface YieldSectionProps extends DraftProps {
+  inputRef: Ref<InputHandle>;
+  error?: string;
+  /** A missing yield is an error only after a press of Save. */
+  isSubmitted: boolean;
+}
+
+export function YieldSection({ state, context, inputRef, error, isSubmitted }: YieldSectionProps): ReactElement {
+  const { draft, setDraft, updateDraft } = state;
+  const { portionUnit } = draft;
+  const { formatPortions } = useFormats();
+  const isVolume = draft.yieldMode === 'volume';
+  const yieldKatori = getDraftYield(draft, context);
+  const step = portionUnit === 'piece' ? 1 : PORTION_STEP;
+
+  function describeYield(portionCount: number): string | null {
+    const portions = formatPortions(portionCount, portionUnit);
+    if (isVolume && portionUnit !== 'piece') {
+      return `Makes ${portions} of ${getUnitMl(portionUnit, context.measures)} ml`;
+    }
+    return portionCount === draft.yieldCount ? null : `Rounded to ${portions}`;
+  }
+  const yieldText = yieldKatori === null ? null : describeYield(yieldKatori);
+
+  return (
+    <Section
+      title="How much did it make?"
+      action={{
+        label: isVolume ? 'Count instead' : 'Enter in ml',
+        onPress: () => setDraft(current => toggleYieldMode(current, context)),
+      }}
+    >
+      <Card isFlush className="gap-2 py-3">
+        <View className="flex-row flex-wrap items-center gap-3">
+          {isVolume ? (
+            <TextField
+              ref={inputRef}
+              label="Cooked volume"
+              isLabelHidden
+              suffix="ml"
+              inputMode="decimal"
+              returnKeyType="done"
+              autoFocus={draft.volumeText === ''}
+              value={draft.volumeText}
+              onChangeText={volumeText => updateDraft({ volumeText })}
+              className="grow basis-28"
+            />
+          ) : (
+            <Stepper
+              inputRef={inputRef}
+              label="Amount made"
+              placeholder="0"
+              value={draft.yieldCount}
+              onChange={yieldCount => updateDraft({ yieldCount })}
+              step={step}
+              min={step}
+              max={limits.yieldKatori}
+            />
+          )}
+          <SelectField
+            label="Served in"
+            isLabelHidden
+            options={isVolume ? VOLUME_UNIT_OPTIONS : UNIT_OPTIONS}
+            value={portionUnit}
+            onChange={unit => updateDraft({ portionUnit: unit })}
+            className="grow basis-32"
+          />
+        </View>
+        {yieldText !== null && (
+          <Typography aria-live="polite" variant="secondaryStrong">
+            {yieldText}
+          </Typography>
+        )}
+        {(isSubmitted || yieldKatori !== null) && <FieldError message={error} />}
+      </Card>
+    </Section>
+  );
+}

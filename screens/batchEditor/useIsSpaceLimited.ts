@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
+
+const MIN_WINDOW_HEIGHT = 560;
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+/** Whether the keyboard, a short window or large text leaves little room for the form. */
+export function useIsSpaceLimited(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return isKeyboardVisible || height < MIN_WINDOW_HEIGHT || fontScale > COMPACT_FONT_SCALE;
+}

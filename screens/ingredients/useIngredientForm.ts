@@ -1,0 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import {
+  createIngredientFormSchema,
+  type IngredientFormFields,
+  type IngredientFormValues,
+  toIngredientFormValues,
+} from '../../domain/ingredientForm';
+import { useFormats } from '../../hooks/useFormats';
+import { useSettings } from '../../hooks/useSettings';
+
+export type IngredientForm = UseFormReturn<IngredientFormValues, unknown, IngredientFormFields>;
+
+export function useIngredientForm(initialFields: Partial<IngredientFormFields>): IngredientForm {
+  const { locale } = useSettings();
+  const formats = useFormats();
+  return useForm({
+    resolver: zodResolver(createIngredientFormSchema(locale)),
+    defaultValues: toIngredientFormValues(initialFields, formats),
+  });
+}
