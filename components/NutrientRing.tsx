@@ -47,7 +47,7 @@ export function NutrientRing({
       </Typography>
     </>
   ) : (
-    <Typography variant="secondaryBold" {...FIGURE_PROPS}>
+    <Typography variant={hasTarget ? 'secondaryBold' : 'heading'} {...FIGURE_PROPS}>
       {valueText}
     </Typography>
   );

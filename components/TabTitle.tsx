@@ -10,7 +10,7 @@ interface TabTitleProps {
 
 export function TabTitle({ title, trailing }: TabTitleProps): ReactElement {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-page pb-1 pt-3">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-page pb-1 pt-3">
       <Typography role="heading" variant="title">
         {title}
       </Typography>

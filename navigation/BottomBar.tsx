@@ -9,6 +9,7 @@ import { usePalette } from '../theme/colors';
 import { elevation } from '../theme/elevation';
 import { TAB_BAR_HEIGHT, useBottomInset } from '../theme/layout';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
+import { BottomFade } from './BottomFade';
 
 const ICON_SIZE = 21;
 
@@ -18,54 +19,57 @@ export function BottomBar({ state, descriptors, navigation }: BottomTabBarProps)
   const bottom = useBottomInset();
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-page flex-row rounded-full border border-border bg-surface p-1.5"
-      style={[elevation.floating, { bottom, height: TAB_BAR_HEIGHT }]}
-    >
-      {state.routes.map((route, index) => {
-        const isFocused = index === state.index;
-        const color = isFocused ? 'on-primary' : 'foreground-muted';
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT} />
+      <View
+        role="tablist"
+        className="absolute inset-x-page flex-row rounded-full border border-border bg-surface p-1.5"
+        style={[elevation.floating, { bottom, height: TAB_BAR_HEIGHT }]}
+      >
+        {state.routes.map((route, index) => {
+          const isFocused = index === state.index;
+          const color = isFocused ? 'on-primary' : 'foreground-muted';
 
-        function selectTab(): void {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isFocused && !event.defaultPrevented) {
-            navigation.navigate(route.name, route.params);
+          function selectTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
           }
-        }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={route.name}
-            aria-selected={isFocused}
-            onPress={selectTab}
-            className={clsx(
-              'flex-1 items-center justify-center rounded-full',
-              isFocused && 'bg-primary',
-            )}
-          >
-            {descriptors[route.key]?.options.tabBarIcon?.({
-              focused: isFocused,
-              color: palette[color],
-              size: ICON_SIZE,
-            })}
-            <Typography
-              variant="captionStrong"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={route.name}
+              aria-selected={isFocused}
+              onPress={selectTab}
+              className={clsx(
+                'flex-1 items-center justify-center rounded-full',
+                isFocused && 'bg-primary',
+              )}
             >
-              {route.name}
-            </Typography>
-          </Touchable>
-        );
-      })}
-    </View>
+              {descriptors[route.key]?.options.tabBarIcon?.({
+                focused: isFocused,
+                color: palette[color],
+                size: ICON_SIZE,
+              })}
+              <Typography
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {route.name}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }

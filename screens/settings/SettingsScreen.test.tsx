@@ -38,6 +38,12 @@ describe('kitchen', () => {
   });
 });
 
+test('the nutrition sources carry the licence statement', async () => {
+  await openSettingsRow('Nutrition sources');
+
+  expect(screen.getByText(/licensed under the Open Government Licence v3.0/)).toBeOnTheScreen();
+});
+
 describe('household', () => {
   test('an added member is listed', async () => {
     const { user } = await openSettingsRow('Add member');

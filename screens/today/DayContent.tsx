@@ -7,6 +7,7 @@ import { BatchSection } from './BatchSection';
 import { MainActions } from './MainActions';
 import { NothingCooked } from './NothingCooked';
 import { ServingSection } from './ServingSection';
+import { TemplateChips } from './TemplateChips';
 
 interface DayContentProps {
   overview: DayOverview;
@@ -23,6 +24,7 @@ export function DayContent({ overview, todayKey }: DayContentProps): ReactElemen
     <>
       {cookedBatches.length === 0 && <NothingCooked isToday={isToday} isCompact={hasEntries} />}
       <MainActions dayKey={dayKey} />
+      {!hasEntries && <TemplateChips dayKey={dayKey} />}
       <BatchSection batches={batches} dayKey={dayKey} todayKey={todayKey} />
       {hasEntries && <ServingSection servings={servings} isToday={isToday} />}
       <MedicalNotice />

@@ -64,9 +64,9 @@ export function MemberCard({ intake, isToday, width }: MemberCardProps): ReactEl
       className="pb-3.5 pt-1.5"
       style={{ width }}
     >
-      <View className="min-h-touch flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center gap-x-2">
         <MemberAvatar member={member} size="small" />
-        <Typography variant="itemTitle" numberOfLines={2} className="grow basis-20">
+        <Typography variant="itemTitle" numberOfLines={1} className="grow basis-20">
           {member.name}
         </Typography>
         {targets.kcalTarget > 0 && (
@@ -81,7 +81,7 @@ export function MemberCard({ intake, isToday, width }: MemberCardProps): ReactEl
         )}
       </View>
       {hasTargets ? (
-        <View className="grow flex-row flex-wrap items-center justify-center gap-y-2">
+        <View className="grow flex-row flex-wrap content-center items-center justify-center gap-y-2">
           {renderRing('kcal')}
           <View className="max-w-full grow flex-row flex-wrap justify-around gap-x-0.5 pl-1.5">
             {macroNames.map(renderRing)}

@@ -36,7 +36,6 @@ export function MemberCards({ intakes, isToday, pager }: MemberCardsProps): Reac
     <ScrollView
       ref={pager.scrollViewRef}
       {...pager.scrollViewProps}
-      tabIndex={0}
       className="-mx-page -my-2.5 shrink-0 grow-0"
     >
       {intakes.map(intake => (

@@ -25,17 +25,21 @@ export function TodayScreen(routeProps: TabRouteProps<'Today'>): ReactElement {
     : [];
 
   return (
-    <Screen hasTabBar>
-      <View className="-mb-1 flex-row items-center gap-3 pt-1">
-        <DayTitle {...viewedDay} />
-        {intakes.length > 1 && (
-          <MemberSwitcher
-            intakes={intakes}
-            selectedIndex={pager.selectedIndex}
-            onSelect={pager.selectMember}
-          />
-        )}
-      </View>
+    <Screen
+      hasTabBar
+      header={
+        <View className="flex-row items-center gap-3 px-page pb-1 pt-2">
+          <DayTitle {...viewedDay} />
+          {intakes.length > 1 && (
+            <MemberSwitcher
+              intakes={intakes}
+              selectedIndex={pager.selectedIndex}
+              onSelect={pager.selectMember}
+            />
+          )}
+        </View>
+      }
+    >
       <DayStrip {...viewedDay} />
       <QueryContent query={query}>
         {overview => (

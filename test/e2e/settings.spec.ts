@@ -14,6 +14,16 @@ test('pressing Save twice adds one member', async ({ page }) => {
   await expect(page.getByRole('group', { name: 'Ravi’s day' })).toHaveCount(1);
 });
 
+test('a press outside a sheet closes it and keeps the form', async ({ page }) => {
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(200, 200);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Ravi');
+});
+
 test('the focused field and Save stay visible when a keyboard takes the space', async ({
   page,
 }) => {

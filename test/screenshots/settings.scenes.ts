@@ -29,6 +29,10 @@ defineScenes({
     await page.getByLabel('Search countries').fill('Atlantis');
     await expect(page.getByText('No country by that name')).toBeVisible();
   },
+  'settings-sources': async ({ page, phone }) => {
+    await openSettingsRow({ page, phone }, 'Nutrition sources');
+    await expect(page.getByText('Open Government Licence')).toBeVisible();
+  },
   'member-edit': async ({ page, phone }) => {
     await openSettingsRow({ page, phone }, 'Asha');
     await expect(page.getByRole('heading', { name: 'Edit member' })).toBeVisible();

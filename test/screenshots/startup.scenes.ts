@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+
+import { expect } from '../e2e/support/fixtures';
+import { addMember } from '../ledger/factories';
+import { defineScenes } from './defineScenes';
+
+function startAfterStatement(phone, statement: string) {
+  return phone.startWithLedger(async store => {
+    await addMember(store);
+    await store.database.run(sql.raw(statement));
+  });
+}
+
+defineScenes({
+  'startup-newer-database': async ({ page, phone }) => {
+    await startAfterStatement(phone, 'PRAGMA user_version = 999');
+    await expect(page.getByText('Update Degchi to continue')).toBeVisible();
+  },
+  'startup-open-failure': async ({ page, phone }) => {
+    await startAfterStatement(phone, 'ALTER TABLE members RENAME TO unreadable_members');
+    await expect(page.getByText('Your ledger didn’t open')).toBeVisible();
+  },
+  'today-read-failure': async ({ page, phone }) => {
+    await startAfterStatement(phone, 'ALTER TABLE servings RENAME TO unreadable_servings');
+    await expect(page.getByText('This didn’t load')).toBeVisible();
+  },
+});
