@@ -4,12 +4,10 @@ import type { AmountDetails } from './parsedLine';
 import { type AmountMatch, readAmounts } from './readAmount';
 import { hasDigit, isNumberToken } from './readQuantity';
 import type { LineSegments } from './segmentLine';
-import { unmeasuredWords } from './vocabulary/noteWords';
+import { unmeasuredWords, vagueCountWords } from './vocabulary/noteWords';
 
 /** Bounds the work on a line that is full of numbers. */
 const MAX_READING_COUNT = 6;
-
-const VAGUE_COUNT_WORDS = ['few', 'some', 'कुछ'];
 
 /** One way to divide a line into an amount and a name. */
 export interface Reading extends LineSegments {
@@ -20,10 +18,9 @@ export interface Reading extends LineSegments {
 
 /** Reads an amount that opens a note or an aside: "about 2 tbsp", but not "cut in 2". */
 export function readOpeningAmount(segment: readonly string[], locale: string): AmountMatch | null {
-  const start = segment.findIndex(
-    token => isNumberToken(token) || VAGUE_COUNT_WORDS.includes(token) || !fillerWords.has(token),
-  );
-  return readAmounts(segment.slice(Math.max(start, 0)), locale)[0] ?? null;
+  const start = segment.findIndex(isNumberToken);
+  const isOpening = start > 0 && segment.slice(0, start).every(token => fillerWords.has(token));
+  return readAmounts(segment.slice(isOpening ? start : 0), locale)[0] ?? null;
 }
 
 /** Reads the weight in "1 cup chana (200 g)" or "2 onions, 100 g each". */
@@ -66,7 +63,7 @@ function createReading(segments: LineSegments, match: AmountMatch | null, locale
 function listHeadReadings({ head, asides, notes }: LineSegments, locale: string): Reading[] {
   return head.flatMap((_, start) => {
     const before = head.slice(0, start);
-    if (VAGUE_COUNT_WORDS.includes(before.at(-1) ?? '')) {
+    if (vagueCountWords.has(before.at(-1) ?? '')) {
       return [];
     }
     return readAmounts(head.slice(start), locale).map(({ rest: after, ...amount }) => {
@@ -95,7 +92,11 @@ function listNoteReadings({ head, asides, notes }: LineSegments, locale: string)
 }
 
 /** Lists the ways to read a line, most likely first. The last one has no amount. */
-export function listReadings(segments: LineSegments, locale: string): Reading[] {
-  const readings = [...listHeadReadings(segments, locale), ...listNoteReadings(segments, locale)];
-  return [...readings.slice(0, MAX_READING_COUNT), createReading(segments, null, locale)];
+export function listReadings(segments: LineSegments, locale: string): [Reading, ...Reading[]] {
+  const [first, ...others] = [
+    ...listHeadReadings(segments, locale),
+    ...listNoteReadings(segments, locale),
+  ].slice(0, MAX_READING_COUNT);
+  const withoutAmount = createReading(segments, null, locale);
+  return first ? [first, ...others, withoutAmount] : [withoutAmount];
 }

@@ -8,7 +8,8 @@ import { listFullNames, listPartialNames } from './nameCandidates';
 export interface FoodMatch {
   /** The best match first. */
   options: IngredientOption[];
-  isCertain: boolean;
+  /** False for a guess from part of the name or from a similar spelling. */
+  isWholeName: boolean;
   /** The qualifiers in the typed name that the matched name does not account for. */
   extraQualifiers: Qualifier[];
 }
@@ -37,24 +38,24 @@ export function matchName(
   const extraQualifiers = parts.qualifiers.filter(qualifier => !row.qualifiers.includes(qualifier));
   if ('ingredientId' in row.value) {
     const option = index.findOption(row.value.ingredientId);
-    return option ? { options: [option], isCertain: true, extraQualifiers } : null;
+    return option ? { options: [option], isWholeName: true, extraQualifiers } : null;
   }
   const hintedId = findHintedChoice(row.value, reading);
   const catalogIds = hintedId ? [hintedId] : row.value.choices;
   return {
     options: catalogIds.map(catalogId => index.getCatalogOption(catalogId)),
-    isCertain: hintedId !== undefined,
+    isWholeName: true,
     extraQualifiers,
   };
 }
 
-/** Only a whole name is certain. Part of a name, or a similar spelling, is a guess. */
+/** Prefers a whole name with one meaning, then an ambiguous name, then a guess. */
 export function matchFood(reading: Reading, index: IngredientIndex): FoodMatch {
   const matchNames = (names: string[]): FoodMatch[] =>
     names.flatMap(name => matchName(name, reading, index) ?? []);
 
   const fullMatches = matchNames(listFullNames(reading));
-  const fullMatch = fullMatches.find(({ isCertain }) => isCertain) ?? fullMatches[0];
+  const fullMatch = fullMatches.find(({ options }) => options.length === 1) ?? fullMatches[0];
   if (fullMatch) {
     return fullMatch;
   }
@@ -63,7 +64,7 @@ export function matchFood(reading: Reading, index: IngredientIndex): FoodMatch {
   const similarOptions = core === '' ? [] : index.search(core);
   return {
     options: [...partialMatches.flatMap(({ options }) => options), ...similarOptions],
-    isCertain: false,
+    isWholeName: false,
     extraQualifiers: [],
   };
 }

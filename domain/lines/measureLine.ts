@@ -29,7 +29,8 @@ interface MeasureInput {
 
 function measureWithoutAmount({ ingredient, group, details }: MeasureInput): Measurement {
   const isNegligible = ingredient?.kcalPer100 === 0 || (details.isUnmeasured && isSeasoning(group));
-  return isNegligible && !details.hasExtraNumber ? { gramsPerUnit: null, grams: 0, unsure: {} }
+  return isNegligible && !details.hasExtraNumber
+    ? { gramsPerUnit: null, grams: 0, unsure: {} }
     : { gramsPerUnit: null, grams: null, unsure: { amount: listLikelyAmounts(ingredient, group) } };
 }
 

@@ -5,6 +5,7 @@ import type { ParseContext, ParsedLine } from './parsedLine';
 import { resolveFood } from './resolveFood';
 import { segmentLine } from './segmentLine';
 import { tokenizeLine } from './tokenizeLine';
+import { sizeWords } from './vocabulary/noteWords';
 
 /** Text past this length can only be a note, so it is not read. */
 const MAX_READ_LENGTH = 300;
@@ -17,7 +18,7 @@ function getSizeFactor({ unit, asides, notes }: Reading, nameQualifiers: Qualifi
     return 1;
   }
   const noteQualifiers = [...asides, ...notes]
-    .filter(note => note.length === 1 || note[1] === 'size' || note[1] === 'sized')
+    .filter(note => note.length === 1 || note.some(word => sizeWords.has(word)))
     .flatMap(([word = '']) => qualifierByWord.get(word) ?? []);
   return [...nameQualifiers, ...noteQualifiers].map(name => SIZE_FACTORS[name]).find(Boolean) ?? 1;
 }
@@ -48,7 +49,14 @@ function countDoubts({ unsure, ingredient }: ParsedLine): number {
 /** Reads one typed ingredient line. Never throws: what it cannot read, it marks as unsure. */
 export function parseLine(text: string, context: ParseContext): ParsedLine {
   const segments = segmentLine(tokenizeLine(text.slice(0, MAX_READ_LENGTH)));
-  return listReadings(segments, context.locale)
-    .map(reading => interpretReading(text.trim(), reading, context))
-    .reduce((best, line) => (countDoubts(line) < countDoubts(best) ? line : best));
+  const [firstReading, ...otherReadings] = listReadings(segments, context.locale);
+  let bestLine = interpretReading(text.trim(), firstReading, context);
+  for (const reading of otherReadings) {
+    if (!bestLine.needsReview) {
+      break;
+    }
+    const line = interpretReading(text.trim(), reading, context);
+    bestLine = countDoubts(line) < countDoubts(bestLine) ? line : bestLine;
+  }
+  return bestLine;
 }

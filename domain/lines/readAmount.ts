@@ -1,5 +1,6 @@
 import { fillerWords, qualifierByWord } from '../search/nameVocabulary';
-import { readQuantity } from './readQuantity';
+import { isNumberToken, readQuantity } from './readQuantity';
+import { vagueCountWords } from './vocabulary/noteWords';
 import { findUnitDefinition, type UnitDefinition } from './vocabulary/unitWords';
 
 /** One way to read an amount out of some tokens. */
@@ -25,7 +26,11 @@ function readUnit(tokens: readonly string[]): UnitMatch | null {
   for (const wordCount of [2, 1]) {
     const definition = findUnitDefinition(tokens.slice(0, wordCount));
     if (definition) {
-      return { definition, rest: tokens.slice(wordCount) };
+      const rest = tokens.slice(wordCount);
+      return {
+        definition,
+        rest: definition.impliedWord ? [definition.impliedWord, ...rest] : rest,
+      };
     }
   }
   const [firstToken = '', ...rest] = tokens;
@@ -46,11 +51,18 @@ function readTrailingUnit(tokens: readonly string[]): UnitMatch | null {
 export function readAmounts(tokens: readonly string[], locale: string): AmountMatch[] {
   const number = readQuantity(tokens, locale);
   if (!number) {
-    const match = findUnitDefinition(tokens.slice(0, 1)) && readUnit(tokens);
-    return match?.definition.impliesOne ? [{ quantity: 1, ...match }] : [];
+    const match = readUnit(tokens);
+    const isVague = tokens.some(token => vagueCountWords.has(token));
+    return match?.definition.impliesOne && !isVague ? [{ quantity: 1, ...match }] : [];
   }
   const { quantity, tokenCount } = number;
   const rest = tokens.slice(tokenCount);
+  if (rest[0] === 'x' && isNumberToken(rest[1] ?? '')) {
+    return readAmounts(rest.slice(1), locale).map(each => ({
+      ...each,
+      quantity: each.quantity * quantity,
+    }));
+  }
   const match = readUnit(rest) ?? readTrailingUnit(rest);
   const bareCount = { quantity, definition: null, rest };
   if (!match) {

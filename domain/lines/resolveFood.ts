@@ -6,7 +6,8 @@ import { type Reading, readOpeningAmount } from './listReadings';
 import { type FoodMatch, matchFood, matchName } from './matchFood';
 import { isAlternative } from './nameCandidates';
 import type { ParseContext } from './parsedLine';
-import { additionWords } from './vocabulary/noteWords';
+import { additionWords, sizeWords } from './vocabulary/noteWords';
+import { findUnitDefinition } from './vocabulary/unitWords';
 
 const MAX_CHOICE_COUNT = 4;
 
@@ -20,6 +21,9 @@ const COMPATIBLE_STATES: Partial<Record<Qualifier, FoodState[]>> = {
   fresh: ['raw', 'cooked'],
   raw: ['raw', 'dry'],
 };
+
+/** The leaves of any other food are a different food: banana leaf, turmeric leaves. */
+const LEAF_GROUPS: FoodGroup[] = ['greens', 'herbs'];
 
 /** Dry foods of these groups absorb water when cooked, which about triples their weight. */
 const ABSORBENT_GROUPS: FoodGroup[] = ['pulses', 'grains', 'flours'];
@@ -39,48 +43,55 @@ function toEatenOption(option: IngredientOption, index: IngredientIndex): Ingred
   return option.food?.eatenAs ? index.getCatalogOption(option.food.eatenAs) : option;
 }
 
-function hasStateConflict({ food }: IngredientOption, qualifiers: Qualifier[]): boolean {
-  return (
-    food !== null &&
-    qualifiers.some(qualifier => COMPATIBLE_STATES[qualifier]?.includes(food.state) === false)
-  );
+function hasQualifierConflict({ food }: IngredientOption, qualifiers: Qualifier[]): boolean {
+  if (food === null) {
+    return false;
+  }
+  if (qualifiers.includes('leaves') && !LEAF_GROUPS.includes(food.group)) {
+    return true;
+  }
+  return qualifiers.some(qualifier => COMPATIBLE_STATES[qualifier]?.includes(food.state) === false);
 }
 
 /** Swaps each food for its cooked form, unless the line says that it is raw. */
-function applyEatenUsage(match: FoodMatch, index: IngredientIndex): FoodMatch {
-  if (match.extraQualifiers.some(qualifier => qualifier === 'raw' || qualifier === 'dried')) {
-    return match;
-  }
-  const options = match.options.map(option => toEatenOption(option, index));
-  return { ...match, options, isCertain: match.isCertain && !options.some(isDryStaple) };
+function listEatenOptions(
+  { options, extraQualifiers }: FoodMatch,
+  index: IngredientIndex,
+): IngredientOption[] {
+  const isRaw = extraQualifiers.includes('raw') || extraQualifiers.includes('dried');
+  return isRaw ? options : options.map(option => toEatenOption(option, index));
 }
 
-/** "1 cup chana, boiled" does not say whether the cup was measured before or after boiling. */
-function applyCookedNote(match: FoodMatch, { notes }: Reading, index: IngredientIndex): FoodMatch {
-  const [option] = match.options;
-  const words = notes.flat();
-  const isCooked =
-    match.extraQualifiers.includes('cooked') ||
-    words.some(word => qualifierByWord.get(word) === 'cooked');
-  if (!option || !isDryStaple(option) || !isCooked) {
-    return match;
+function hasCookedNote({ notes }: Reading): boolean {
+  return notes.flat().some(word => qualifierByWord.get(word) === 'cooked');
+}
+
+/** "1 cup chana, boiled" is dry by recipe convention, but cooks also write it for boiled chana. */
+function listPotOptions(
+  { options, extraQualifiers }: FoodMatch,
+  reading: Reading,
+  index: IngredientIndex,
+): IngredientOption[] {
+  if (extraQualifiers.includes('cooked')) {
+    return options.map(option => toEatenOption(option, index));
   }
-  const cookedOption = toEatenOption(option, index);
-  const options = words.includes('soaked') ? [option, cookedOption] : [cookedOption, option];
-  return { ...match, options, isCertain: false };
+  const dryOptions = hasCookedNote(reading) ? options.filter(isDryStaple) : [];
+  return [...options, ...dryOptions.map(option => toEatenOption(option, index))];
 }
 
 /** Finds the second food in "2 onions, 3 tomatoes" or "2 roti with ghee", which looks like a note. */
 function listOtherFoods(reading: Reading, { index, locale }: ParseContext): IngredientOption[] {
   return reading.notes
-    .filter(note => !isAlternative(note))
+    .filter(note => !isAlternative(note) && !note.some(word => sizeWords.has(word)))
     .flatMap(note => {
       const item = additionWords.has(note[0] ?? '') ? note.slice(1) : note;
-const name = readOpeningAmount(item, locale)?.rest ?? item;
-      const match = matchName(name.join(' '), reading, index);
-      return match?.isCertain && !name.every(word => qualifierByWord.has(word))
-        ? match.options
-        : [];
+      const name = readOpeningAmount(item, locale)?.rest ?? item;
+      const isDescription =
+        findUnitDefinition(name) || name.every(word => qualifierByWord.has(word));
+      const options = isDescription
+        ? []
+        : (matchName(name.join(' '), reading, index)?.options ?? []);
+      return options.length === 1 ? options : [];
     });
 }
 
@@ -92,22 +103,23 @@ export function resolveFood(
   const { index, corrections, usage } = context;
   const corrected = index.findOption(corrections[phrase] ?? '');
   if (corrected) {
-    return { ingredient: corrected.ingredient, extraQualifiers: [] };
+    const { ingredient } = usage === 'eaten' ? toEatenOption(corrected, index) : corrected;
+    return { ingredient, extraQualifiers: [] };
   }
-  const nameMatch = matchFood(reading, index);
-  const { options, isCertain, extraQualifiers } =
-    usage === 'eaten'
-      ? applyEatenUsage(nameMatch, index)
-      : applyCookedNote(nameMatch, reading, index);
+  const match = matchFood(reading, index);
+  const { isWholeName, extraQualifiers } = match;
+  const options =
+    usage === 'eaten' ? listEatenOptions(match, index) : listPotOptions(match, reading, index);
   const allOptions = [...options, ...listOtherFoods(reading, context)];
   const choices = [...new Set(allOptions.map(({ ingredient }) => ingredient))];
-  const isSettled =
-    isCertain &&
-    choices.length === 1 &&
-    !options.some(option => hasStateConflict(option, extraQualifiers));
+  const mayBeCooked = usage === 'eaten' || hasCookedNote(reading);
+  const hasWrongState = options.some(
+    option => hasQualifierConflict(option, extraQualifiers) || (mayBeCooked && isDryStaple(option)),
+  );
+  const isCertain = isWholeName && choices.length === 1 && !hasWrongState;
   return {
     ingredient: choices[0] ?? null,
-    choices: isSettled ? undefined : choices.slice(0, MAX_CHOICE_COUNT),
+    choices: isCertain ? undefined : choices.slice(0, MAX_CHOICE_COUNT),
     extraQualifiers,
   };
 }

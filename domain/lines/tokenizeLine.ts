@@ -1,7 +1,6 @@
+import { applyRewrites, type Rewrite } from '../search/rewrites';
 import { normalizeText } from '../text';
 import { numberPhrases } from './vocabulary/numberWords';
-
-type Rewrite = readonly [pattern: RegExp, replacement: string];
 
 const DEVANAGARI_ZERO = 0x0966;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
@@ -30,13 +29,6 @@ const PHRASE_REWRITES = numberPhrases.map(([pattern, replacement]): Rewrite => [
   new RegExp(` ${pattern.normalize()}(?= )`, 'g'),
   ` ${replacement}`,
 ]);
-
-function applyRewrites(text: string, rewrites: Rewrite[]): string {
-  return rewrites.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
-}
 
 /** Splits a typed line into normalised tokens, without its bullet or list number. */
 export function tokenizeLine(line: string): string[] {

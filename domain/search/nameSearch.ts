@@ -1,28 +1,18 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 
 import type { NameEntry } from './nameEntries';
+import { listQueries } from './searchQueries';
 import { foldSpelling, splitWords } from './spelling';
 
 /** A shorter query is more likely the start of a word than another spelling of a whole word. */
 const MIN_FOLDED_MATCH_LENGTH = 4;
 
-function allowEdits(editCount: number, minLength: number): SearchOptions['fuzzy'] {
-  return term => (term.length >= minLength ? editCount : false);
-}
-
-/** From strict to loose. A search uses the first that finds anything. */
-const STRATEGIES: SearchOptions[] = [
-  { combineWith: 'AND', prefix: true },
-  { combineWith: 'AND', prefix: true, processTerm: foldSpelling },
-  { combineWith: 'AND', prefix: true, fuzzy: allowEdits(1, 3) },
-  { combineWith: 'AND', prefix: true, fuzzy: allowEdits(1, 3), processTerm: foldSpelling },
-  { combineWith: 'AND', prefix: true, fuzzy: allowEdits(2, 5) },
-  { combineWith: 'OR' },
-];
-
 interface Phrase {
   text: string;
-  foldedText: string;
+  /** Folded and without spaces, so that "toordal" and "toor daal" are equal. */
+  joinedText: string;
+  /** The distinct words, their folded forms and `joinedText`, separated by spaces. */
+  terms: string;
   wordCount: number;
 }
 
@@ -37,9 +27,11 @@ export interface NameSearch {
 
 function toPhrase(name: string): Phrase {
   const words = splitWords(name);
+  const foldedWords = words.map(foldSpelling);
   return {
     text: words.join(' '),
-    foldedText: words.map(foldSpelling).join(' '),
+    joinedText: foldedWords.join(''),
+    terms: [...new Set([...words, ...foldedWords, foldedWords.join('')])].join(' '),
     wordCount: words.length,
   };
 }
@@ -47,8 +39,9 @@ function toPhrase(name: string): Phrase {
 export function createNameSearch(entries: readonly NameEntry[]): NameSearch {
   const documents = entries.map((entry, id) => ({ id, ...entry, ...toPhrase(entry.name) }));
   const engine = new MiniSearch<NameDocument>({
-    fields: ['text', 'foldedText'],
+    fields: ['terms'],
     tokenize: text => text.split(' '),
+    processTerm: term => term,
   });
   engine.addAll(documents);
   return { documents, engine };
@@ -59,7 +52,7 @@ function getMatchLevel(name: Phrase, query: Phrase): number {
   if (name.text === query.text) {
     return 0;
   }
-  if (name.foldedText === query.foldedText && query.text.length >= MIN_FOLDED_MATCH_LENGTH) {
+  if (name.joinedText === query.joinedText && query.text.length >= MIN_FOLDED_MATCH_LENGTH) {
     return 1;
   }
   if (name.text.startsWith(query.text)) {
@@ -72,14 +65,18 @@ function getMatchLevel(name: Phrase, query: Phrase): number {
 function rankMatches(
   { documents, engine }: NameSearch,
   query: Phrase,
-  strategy: SearchOptions,
+  engineQuery: Query,
 ): NameDocument[] {
   return engine
-    .search(query.text, strategy)
+    .search(engineQuery)
     .flatMap(({ id, queryTerms }) => {
       const document = documents[id];
       return document
-        ? { document, termCount: queryTerms.length, level: getMatchLevel(document, query) }
+        ? {
+            document,
+            termCount: Math.min(queryTerms.length, query.wordCount),
+            level: getMatchLevel(document, query),
+          }
         : [];
     })
     .sort(
@@ -96,8 +93,8 @@ function rankMatches(
 /** Returns the distinct IDs of the matching ingredients: best first, in the order of `searches`. */
 export function searchNames(searches: readonly NameSearch[], queryText: string): string[] {
   const query = toPhrase(queryText);
-  for (const strategy of STRATEGIES) {
-    const matches = searches.flatMap(search => rankMatches(search, query, strategy));
+  for (const engineQuery of listQueries(splitWords(queryText))) {
+    const matches = searches.flatMap(search => rankMatches(search, query, engineQuery));
     if (matches.length > 0) {
       return [...new Set(matches.map(({ ingredientId }) => ingredientId))];
     }

@@ -1,4 +1,10 @@
-import { fillerWords, type Qualifier, qualifierByWord, qualifiers } from './nameVocabulary';
+import {
+  fillerWords,
+  type Qualifier,
+  qualifierByWord,
+  qualifiers,
+  synonymByWord,
+} from './nameVocabulary';
 import { foldSpelling, splitWords } from './spelling';
 
 /** "finely chopped dry red chillies" has the core "red chili" and the qualifier `dried`. */
@@ -16,7 +22,9 @@ export interface NameRow<Value> {
 export type NameTable<Value> = ReadonlyMap<string, NameRow<Value>[]>;
 
 export function splitName(name: string): NameParts {
-  const words = splitWords(name).filter(word => !fillerWords.has(word));
+  const words = splitWords(name)
+    .filter(word => !fillerWords.has(word))
+    .map(word => synonymByWord.get(word) ?? word);
   const coreWords = words.filter(word => !qualifierByWord.has(word));
   if (coreWords.length === 0) {
     // A qualifier on its own can be a food: "badi" is both "large" and a lentil dumpling.
@@ -30,16 +38,19 @@ export function splitName(name: string): NameParts {
   };
 }
 
+/** Writers disagree on spaces: cornflour and corn flour, कालीमिर्च and काली मिर्च. */
+function toKey({ core }: NameParts): string {
+  return core.replaceAll(' ', '');
+}
+
 export function createNameTable<Value>(
   entries: readonly (readonly [name: string, value: Value])[],
 ): NameTable<Value> {
   const table = new Map<string, NameRow<Value>[]>();
   for (const [name, value] of entries) {
     const parts = splitName(name);
-    table.set(parts.core, [
-      ...(table.get(parts.core) ?? []),
-      { qualifiers: parts.qualifiers, value },
-    ]);
+    const key = toKey(parts);
+    table.set(key, [...(table.get(key) ?? []), { qualifiers: parts.qualifiers, value }]);
   }
   return table;
 }
@@ -57,7 +68,7 @@ export function lookUpName<Value>(
     return undefined;
   }
   return tables
-    .flatMap(table => table.get(name.core) ?? [])
+    .flatMap(table => table.get(toKey(name)) ?? [])
     .filter(row => row.qualifiers.every(qualifier => name.qualifiers.includes(qualifier)))
     .sort(
       (first, second) =>

@@ -1,6 +1,5 @@
 import { normalizeText } from '../text';
-
-type Rewrite = readonly [pattern: RegExp, replacement: string];
+import { applyRewrites, type Rewrite } from './rewrites';
 
 const WORD = /[\p{L}\p{M}]+|\d+/gu;
 
@@ -28,12 +27,14 @@ const DEVANAGARI_REWRITES: Rewrite[] = [
   [/\u093c/g, ''],
   [/ी/g, 'ि'],
   [/ू/g, 'ु'],
+  [/ै/g, 'े'],
+  [/[ौॉ]/g, 'ो'],
   [/ई/g, 'इ'],
   [/ऊ/g, 'उ'],
   [/ँ|[नमण]्(?=[क-भ])/g, 'ं'],
 ];
 
-const REWRITES = [...PLURAL_REWRITES, ...ROMANISATION_REWRITES, ...DEVANAGARI_REWRITES];
+const LATIN_REWRITES = [...PLURAL_REWRITES, ...ROMANISATION_REWRITES];
 
 export function splitWords(text: string): string[] {
   return (
@@ -45,8 +46,5 @@ export function splitWords(text: string): string[] {
 
 /** Maps the plural and the common spellings of a normalised `word` to one form. */
 export function foldSpelling(word: string): string {
-  return REWRITES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    word,
-  );
+  return applyRewrites(word, /^[a-z]/.test(word) ? LATIN_REWRITES : DEVANAGARI_REWRITES);
 }

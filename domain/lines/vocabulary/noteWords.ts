@@ -2,7 +2,7 @@ import { splitWords } from '../../search/spelling';
 
 /** These end the food's name and start a note: "oil | for frying", "onion | cut into rings". */
 export const noteStartWords = new Set(
-  splitWords(`for to as if into in with without according adjust per from at cut soaked
+  splitWords(`for to as if into in with without according adjust per from at cut soaked pureed
     swad swadanusar swaad jarurat zarurat स्वाद स्वादानुसार स्वादनुसार आवश्यकता आवश्यकतानुसार
     प्रयोग ज़रूरत जरूरत`),
 );
@@ -13,6 +13,12 @@ export const unmeasuredWords = new Set(
     swad swaad swadanusar anusar thoda thodi स्वाद स्वादानुसार स्वादनुसार अनुसार आवश्यकतानुसार
     थोड़ा थोड़ी थोड़े कुछ गार्निश सजाने`),
 );
+
+/** "a few sprigs" is not one sprig. */
+export const vagueCountWords = new Set(['few', 'some', 'kuch', 'कुछ']);
+
+/** A note with one of these compares the amount to another food: "tamarind, lemon sized". */
+export const sizeWords = new Set(['size', 'sized', 'आकार']);
 
 export const alternativeWords = new Set(['/', 'or', 'ya', 'या']);
 

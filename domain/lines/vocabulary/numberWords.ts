@@ -35,6 +35,7 @@ export const rangeWords = new Set(['to', 'or', 'se', 'ya', 'से', 'या']);
 
 /** Amounts of several words, and what to read in their place. Each pattern matches whole words. */
 export const numberPhrases: readonly (readonly [pattern: string, replacement: string])[] = [
+  ['(juice|zest) (?:of|from) (.*?) (lemon|lime|orange)s?', '$2 $3 $1'],
   ['a (few|little|bit|couple)', '$1'],
   ['(?:and|&) (?:a )?half', '1/2'],
   ['(?:and|&) (?:a )?quarter', '1/4'],

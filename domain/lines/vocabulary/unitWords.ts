@@ -15,6 +15,8 @@ export interface UnitDefinition {
   isPart?: boolean;
   /** The word means one of the unit when no number precedes it: "pinch of salt". */
   impliesOne?: boolean;
+  /** Joins the food's name: the chickpeas in a can are canned, not dry. */
+  impliedWord?: string;
 }
 
 const SPOON = ['spoon', 'chammach', 'chamach', 'chamcha', 'चम्मच', 'चमच्च', 'चमच'];
@@ -34,7 +36,7 @@ const UNIT_DEFINITIONS: UnitDefinition[] = [
   { unit: 'tsp', names: listSpoonNames(SMALL) },
   { unit: 'tbsp', names: 'tbsp, tbs, tbl, tblsp, tbspn, tablespoon, tablespoonful, table spoon' },
   { unit: 'tbsp', names: `टेबलस्पून, टेबल स्पून, ${listSpoonNames(LARGE)}` },
-  { unit: 'tsp', names: `spoonful, ${SPOON.join()}`, choices: ['tsp', 'tbsp'] },
+  { unit: 'tsp', names: `t, spoonful, ${SPOON.join()}`, choices: ['tsp', 'tbsp'] },
   { unit: 'cup', names: 'cup, c, cupful, teacup, pyala, कप, प्याला' },
   { unit: 'katori', names: 'katori, katoriyan, vati, bowl, कटोरी, कटोरियां, वाटी' },
   { unit: 'glass', names: 'glass, glasses, gilas, tumbler, गिलास, ग्लास' },
@@ -44,10 +46,11 @@ const UNIT_DEFINITIONS: UnitDefinition[] = [
   { unit: 'piece', names: 'slice, cube, wedge, floret, ring, chunk, स्लाइस', isPart: true },
   {
     unit: 'piece',
-    names: 'packet, pack, pkt, can, tin, bottle, box, block, bar, पैकेट',
+    names: 'packet, pack, pkt, bottle, box, block, bar, पैकेट',
     choices: ['g', 'ml'],
   },
-  { unit: 'piece', names: 'bulb, ball, lump, ganth, गांठ', choices: ['g', 'tbsp'] },
+  { unit: 'piece', names: 'can, tin', choices: ['g', 'ml'], impliedWord: 'canned' },
+  { unit: 'piece', names: 'head, bulb, ball, lump, ganth, गांठ', choices: ['g', 'tbsp'] },
   {
     unit: 'katori',
     names: 'plate, ladle, scoop, serving, karchi, प्लेट',
