@@ -55,7 +55,12 @@ export function AutocompleteList<Item>({
 }: AutocompleteListProps<Item>): ReactElement {
   const isEmpty = items.length === 0;
   const clearButton = (
-    <IconButton icon={CircleX} label="Clear search" variant="plain" onPress={() => onChangeQuery('')} />
+    <IconButton
+      icon={CircleX}
+      label="Clear search"
+      variant="plain"
+      onPress={() => onChangeQuery('')}
+    />
   );
 
   return (
@@ -72,7 +77,13 @@ export function AutocompleteList<Item>({
         inputContainerStyle={styles.input}
         listContainerStyle={styles.fill}
         renderTextInput={({ style, ...inputProps }) => (
-          <TextField {...inputProps} {...fieldProps} isLabelHidden icon={Search} trailing={query !== '' && clearButton} />
+          <TextField
+            {...inputProps}
+            {...fieldProps}
+            isLabelHidden
+            icon={Search}
+            trailing={query !== '' && clearButton}
+          />
         )}
         renderResultList={ResultList<Item>}
         flatListProps={{

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { parseNumber } from '../domain/numbers';
@@ -9,7 +9,7 @@ import { useFormats } from '../hooks/useFormats';
 import { useSettings } from '../hooks/useSettings';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconGlyph } from './Icon';
-import { ThemedInput } from './ThemedInput';
+import { type InputHandle, ThemedInput } from './ThemedInput';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -51,6 +51,8 @@ interface StepperProps {
   max: number;
   size?: keyof typeof SIZES;
   suffix?: string;
+  placeholder?: string;
+  inputRef?: Ref<InputHandle>;
 }
 
 export function Stepper({
@@ -62,6 +64,8 @@ export function Stepper({
   max,
   size = 'regular',
   suffix,
+  placeholder,
+  inputRef,
 }: StepperProps): ReactElement {
   const { locale } = useSettings();
   const { formatInputNumber } = useFormats();
@@ -96,6 +100,8 @@ export function Stepper({
       />
       <View className="flex-row items-baseline">
         <ThemedInput
+          ref={inputRef}
+          placeholder={placeholder}
           label={label}
           variant={variant}
           value={text}

@@ -28,6 +28,8 @@ export function writeBatchDraft(
 ): Promise<void> {
   const key = getDraftKey(batchId);
   return lock.runExclusive(() =>
-    draft ? keyValueStore.setMany({ [key]: JSON.stringify(draft) }) : keyValueStore.removeMany([key]),
+    draft
+      ? keyValueStore.setMany({ [key]: JSON.stringify(draft) })
+      : keyValueStore.removeMany([key]),
   );
 }

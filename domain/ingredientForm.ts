@@ -97,7 +97,9 @@ export function createIngredientFormSchema(
         carbsPer100: getPer100('carbs'),
         fatPer100: getPer100('fat'),
         gPerMl: values.gramsPer100Ml / 100,
-        unitGrams: Object.fromEntries(Object.entries(values.unitGrams).filter(([, grams]) => grams > 0)),
+        unitGrams: Object.fromEntries(
+          Object.entries(values.unitGrams).filter(([, grams]) => grams > 0),
+        ),
       };
     });
 }

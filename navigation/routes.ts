@@ -12,17 +12,31 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** The screens that open Ingredient search, through `useIngredientPicker`. */
+export type PickerCaller = 'BatchEditor';
+
+type PickerResult = { pickedIngredientId?: string };
+
 export type StackRoutes = {
   Welcome: undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   BatchEditor:
-    { batchId?: string; sourceBatchId?: string; templateId?: string; dayKey?: DayKey } | undefined;
+    | ({
+        batchId?: string;
+        sourceBatchId?: string;
+        templateId?: string;
+        dayKey?: DayKey;
+      } & PickerResult)
+    | undefined;
   BatchDetail: { batchId: string };
   LogServing: { batchId?: string; dayKey?: DayKey } | undefined;
   ServingDetail: { servingId: string };
   MemberEditor: { memberId?: string } | undefined;
   Ingredients: undefined;
+  IngredientSearch: { caller: PickerCaller; query: string };
+  /** With `caller`, a new ingredient is returned to that screen. */
+  IngredientEditor: { ingredientId?: string; name?: string; caller?: PickerCaller };
   Reminders: undefined;
   ReminderEditor: { reminderId?: string } | undefined;
   Export: undefined;

@@ -70,9 +70,13 @@ export function createCatalogFood(entry: FoodEntry, group: FoodGroup): CatalogFo
   return { ...entry, group, ingredient };
 }
 
+export function getStateLabel({ group, state }: CatalogFood): string | undefined {
+  return STATE_LABEL_GROUPS.includes(group) ? STATE_LABELS[state] : undefined;
+}
+
 /** Returns a subtitle such as "Dry · मूंग दाल · pasi paruppu". */
-export function describeFood({ group, state, aliases }: CatalogFood): string {
-  const stateLabel = STATE_LABEL_GROUPS.includes(group) ? STATE_LABELS[state] : undefined;
+export function describeFood(food: CatalogFood): string {
+  const { aliases } = food;
   const otherName = (aliases.tamil ?? aliases.hinglish ?? aliases.english)?.[0];
-  return [stateLabel, aliases.devanagari?.[0], otherName].filter(Boolean).join(' · ');
+  return [getStateLabel(food), aliases.devanagari?.[0], otherName].filter(Boolean).join(' · ');
 }

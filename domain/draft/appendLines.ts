@@ -2,9 +2,9 @@ import { limits } from '../limits';
 import type { ParseContext } from '../lines/parsedLine';
 import { listLimits, type ParsedList } from '../lines/parseList';
 import type { BatchDraft } from './batchDraft';
-import { toDraftLine } from './draftLine';
+import { parseTypedText, toDraftLine } from './draftLine';
 
-export const LINE_COUNT_MESSAGE = `A pot can have at most ${limits.lineCount} ingredients.`;
+const LINE_COUNT_MESSAGE = `A pot can have at most ${limits.lineCount} ingredients.`;
 
 /** Returns the reason for refusing `list` in a draft of `lineCount` lines, or null. */
 export function getListError(list: ParsedList, lineCount: number, locale: string): string | null {
@@ -12,7 +12,8 @@ export function getListError(list: ParsedList, lineCount: number, locale: string
     const limit = listLimits.characterCount.toLocaleString(locale);
     return `That is too long. Use at most ${limit} characters.`;
   }
-  const isWithinLimit = list.status === 'parsed' && lineCount + list.lines.length <= limits.lineCount;
+  const isWithinLimit =
+    list.status === 'parsed' && lineCount + list.lines.length <= limits.lineCount;
   return isWithinLimit ? null : LINE_COUNT_MESSAGE;
 }
 
@@ -28,4 +29,13 @@ export function appendLines(
   }
   const newLines = list.lines.map(line => toDraftLine(generateId(), line, context));
   return { ...draft, [field]: '', lines: [...draft.lines, ...newLines] };
+}
+
+export function appendTypedText(
+  draft: BatchDraft,
+  context: ParseContext,
+  generateId: () => string,
+): BatchDraft {
+  const list = parseTypedText(draft.lineText, context);
+  return appendLines(draft, { field: 'lineText', list }, context, generateId);
 }

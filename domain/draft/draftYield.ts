@@ -11,7 +11,10 @@ export const scaleFactors = [0.5, 1, 1.5, 2] as const;
 type YieldContext = Pick<ParseContext, 'locale' | 'measures'>;
 
 /** Returns the yield as it will be saved, or null if no amount above 0 is entered. */
-export function getDraftYield(draft: BatchDraft, { locale, measures }: YieldContext): number | null {
+export function getDraftYield(
+  draft: BatchDraft,
+  { locale, measures }: YieldContext,
+): number | null {
   if (draft.yieldMode === 'count' || draft.portionUnit === 'piece') {
     return draft.yieldCount ? roundYield(draft.yieldCount) : null;
   }

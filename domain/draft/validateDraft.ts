@@ -4,7 +4,6 @@ import { describeServedPortions } from '../labels';
 import { limits } from '../limits';
 import type { ParseContext } from '../lines/parsedLine';
 import { getServedKatoris } from '../portions';
-import { LINE_COUNT_MESSAGE } from './appendLines';
 import type { BatchDraft } from './batchDraft';
 import { isFlaggedLine, isResolvedLine } from './draftLine';
 import { getDraftYield } from './draftYield';
@@ -29,14 +28,14 @@ interface ValidationContext extends Pick<ParseContext, 'locale' | 'measures'> {
   batch: StoredBatch | null;
 }
 
-function getLinesError({ lines }: BatchDraft): string | undefined {
+function getLinesError({ lines, lineText }: BatchDraft): string | undefined {
   const flaggedLines = lines.filter(isFlaggedLine);
   const oversizedLine = lines.filter(isResolvedLine).find(line => line.grams > limits.lineGrams);
   if (lines.length === 0) {
     return 'Add at least one ingredient.';
   }
-  if (lines.length > limits.lineCount) {
-    return LINE_COUNT_MESSAGE;
+  if (lineText.trim() !== '') {
+    return 'The last ingredient you typed couldn’t be added. Change it or clear it.';
   }
   if (flaggedLines.length > 0) {
     return flaggedLines.length === 1
@@ -67,10 +66,10 @@ export function validateDraft(draft: BatchDraft, context: ValidationContext): Dr
   const note = draft.note.trim() || null;
   const yieldKatori = getDraftYield(draft, context);
   const errors = {
-    dishName: batchSchema.shape.dishName.safeParse(dishName).error?.issues[0].message,
+    dishName: batchSchema.shape.dishName.safeParse(dishName).error?.issues[0]?.message,
     lines: getLinesError(draft),
     yield: getYieldError(draft, context),
-    note: batchSchema.shape.note.safeParse(note).error?.issues[0].message,
+    note: batchSchema.shape.note.safeParse(note).error?.issues[0]?.message,
   };
   if (yieldKatori === null || Object.values(errors).some(Boolean)) {
     return { fields: null, errors };
@@ -78,5 +77,8 @@ export function validateDraft(draft: BatchDraft, context: ValidationContext): Dr
   const { cookedAt, portionUnit } = draft;
   const { katoriMl } = context.measures;
   const lines = draft.lines.filter(isResolvedLine);
-  return { fields: { dishName, cookedAt, yieldKatori, portionUnit, katoriMl, note, lines }, errors };
+  return {
+    fields: { dishName, cookedAt, yieldKatori, portionUnit, katoriMl, note, lines },
+    errors,
+  };
 }

@@ -11,13 +11,18 @@ export interface LineQuestion {
 }
 
 /** The food comes first, because the weight of an amount depends on it. */
-export function getLineQuestion(line: ParsedLine, context: ParseContext, formats: Formats): LineQuestion {
+export function getLineQuestion(
+  line: ParsedLine,
+  context: ParseContext,
+  formats: Formats,
+): LineQuestion {
   const { ingredient, quantity, unsure } = line;
   if (unsure.food || !ingredient) {
     const foods = unsure.food ?? [];
     return {
       subject: 'food',
-      text: foods.length > 0 ? 'Which food is this?' : 'No match. Search for it, or add it yourself.',
+      text:
+        foods.length > 0 ? 'Which food is this?' : 'No match. Search for it, or add it yourself.',
       choices: foods.map(food => ({ label: food.name, change: { ingredient: food } })),
     };
   }

@@ -10,7 +10,10 @@ import { useParseContext } from '../../hooks/useParseContext';
 import type { StackRouteProps } from '../../navigation/routes';
 import { BatchForm } from './BatchForm';
 
-export function BatchEditorScreen({ navigation, route }: StackRouteProps<'BatchEditor'>): ReactElement {
+export function BatchEditorScreen({
+  navigation,
+  route,
+}: StackRouteProps<'BatchEditor'>): ReactElement {
   const { batchId, sourceBatchId, templateId, dayKey } = route.params ?? {};
   const sourceQuery = useEditorSource(batchId, sourceBatchId);
   const source = sourceQuery.data;

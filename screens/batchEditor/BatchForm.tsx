@@ -51,7 +51,9 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
   function closeEditor(batchId: string): void {
     state.deleteStoredDraft();
     guard.allowExit();
-    navigation.dispatch(batch ? StackActions.pop() : StackActions.replace('BatchDetail', { batchId }));
+    navigation.dispatch(
+      batch ? StackActions.pop() : StackActions.replace('BatchDetail', { batchId }),
+    );
   }
 
   function focusField(field: DraftField): void {
@@ -99,7 +101,9 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
       <LinesSection
         {...draftProps}
         inputRef={inputRefs.lines}
-        fieldError={draft.lines.length === 0 && draft.lineText === '' ? shownErrors?.lines : undefined}
+        fieldError={
+          draft.lines.length === 0 && draft.lineText === '' ? shownErrors?.lines : undefined
+        }
         onSubmitBlank={() => focusField('yield')}
       />
       <YieldSection

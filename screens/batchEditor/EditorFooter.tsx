@@ -21,7 +21,13 @@ interface EditorFooterProps extends DraftProps {
 }
 
 /** Shows the live totals: for one portion once there is a yield, and until then for the pot. */
-export function EditorFooter({ state: { draft }, context, saveLabel, isSaving, onSave }: EditorFooterProps): ReactElement {
+export function EditorFooter({
+  state: { draft },
+  context,
+  saveLabel,
+  isSaving,
+  onSave,
+}: EditorFooterProps): ReactElement {
   const { formatInteger } = useFormats();
   const isCompact = useIsSpaceLimited();
   const resolvedLines = draft.lines.filter(isResolvedLine);
@@ -30,7 +36,9 @@ export function EditorFooter({ state: { draft }, context, saveLabel, isSaving, o
   const yieldKatori = getDraftYield(draft, context);
   const nutrients = scaleNutrients(totals, 1 / (yieldKatori ?? 1));
   const caption =
-    yieldKatori === null ? 'in the pot' : `a ${draft.portionUnit} · ${formatInteger(totals.kcal)} in the pot`;
+    yieldKatori === null
+      ? 'in the pot'
+      : `a ${draft.portionUnit} · ${formatInteger(totals.kcal)} in the pot`;
 
   return (
     <FooterPanel>

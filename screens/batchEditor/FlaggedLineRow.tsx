@@ -19,7 +19,11 @@ interface FlaggedLineRowProps {
 
 export function FlaggedLineRow({ line, context, actions }: FlaggedLineRowProps): ReactElement {
   return (
-    <View role="group" aria-label={line.text} className="-mx-2 my-2 rounded-field bg-warning-muted pb-1.5 pl-2">
+    <View
+      role="group"
+      aria-label={line.text}
+      className="-mx-2 my-2 rounded-field bg-warning-muted pb-1.5 pl-2"
+    >
       <View className="flex-row items-center gap-2">
         <Icon glyph={CircleAlert} color="warning" size={18} />
         <Typography variant="bodyStrong" numberOfLines={3} className="flex-1">

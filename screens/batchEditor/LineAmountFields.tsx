@@ -9,8 +9,16 @@ import { listIngredientUnits } from '../../domain/lines/amount';
 import { getUnitPlural } from '../../domain/lines/formatAmount';
 import type { LineForm } from './useLineForm';
 
-function listUnitOptions(ingredient: Ingredient, currentUnit: LineFormUnit): SelectOption<LineFormUnit>[] {
-  const units = new Set<LineFormUnit>([...listIngredientUnits(ingredient), 'piece', currentUnit, 'unmeasured']);
+function listUnitOptions(
+  ingredient: Ingredient,
+  currentUnit: LineFormUnit,
+): SelectOption<LineFormUnit>[] {
+  const units = new Set<LineFormUnit>([
+    ...listIngredientUnits(ingredient),
+    'piece',
+    currentUnit,
+    'unmeasured',
+  ]);
   return [...units].map(value => ({
     value,
     label: value === 'unmeasured' ? 'To taste (not counted)' : getUnitPlural(value),
@@ -23,7 +31,11 @@ interface LineAmountFieldsProps {
   onSubmit: () => void;
 }
 
-export function LineAmountFields({ lineForm, ingredient, onSubmit }: LineAmountFieldsProps): ReactElement {
+export function LineAmountFields({
+  lineForm,
+  ingredient,
+  onSubmit,
+}: LineAmountFieldsProps): ReactElement {
   const { form, unit, changeUnit } = lineForm;
   const numberFieldProps = {
     control: form.control,
@@ -45,10 +57,21 @@ export function LineAmountFields({ lineForm, ingredient, onSubmit }: LineAmountF
             className="flex-1"
           />
         )}
-        <SelectField label="Unit" options={listUnitOptions(ingredient, unit)} value={unit} onChange={changeUnit} className="flex-1" />
+        <SelectField
+          label="Unit"
+          options={listUnitOptions(ingredient, unit)}
+          value={unit}
+          onChange={changeUnit}
+          className="flex-1"
+        />
       </View>
       {hasUnitWeight(unit) && (
-        <FormTextField {...numberFieldProps} name="gramsPerUnit" label={`Weight of 1 ${unit}`} suffix="g" />
+        <FormTextField
+          {...numberFieldProps}
+          name="gramsPerUnit"
+          label={`Weight of 1 ${unit}`}
+          suffix="g"
+        />
       )}
     </>
   );

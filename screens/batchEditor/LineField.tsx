@@ -19,7 +19,14 @@ interface LineFieldProps extends DraftProps {
   onSubmitBlank: () => void;
 }
 
-export function LineField({ state, context, inputRef, error, onSearch, onSubmitBlank }: LineFieldProps): ReactElement {
+export function LineField({
+  state,
+  context,
+  inputRef,
+  error,
+  onSearch,
+  onSubmitBlank,
+}: LineFieldProps): ReactElement {
   const { generateId } = useServices();
   const { lineText, lines } = state.draft;
   // Reading a line can take a search, which must not hold up the keystroke.
@@ -42,7 +49,11 @@ export function LineField({ state, context, inputRef, error, onSearch, onSubmitB
       isLabelHidden
       icon={Plus}
       placeholder={lines.length === 0 ? '2 katori toor dal' : 'Next ingredient'}
-      hint={lines.length === 0 ? 'Type it the way you say it, in English or Hindi. Or search.' : undefined}
+      hint={
+        lines.length === 0
+          ? 'Type it the way you say it, in English or Hindi. Or search.'
+          : undefined
+      }
       value={lineText}
       onChangeText={text => state.updateDraft({ lineText: text })}
       error={getListError(list, lines.length, context.locale) ?? error}

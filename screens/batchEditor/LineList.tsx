@@ -13,7 +13,10 @@ interface LineListProps {
   actions: LineActions;
 }
 
-export const LineList = memo(function LineListView({ lines, ...rowProps }: LineListProps): ReactElement {
+export const LineList = memo(function LineListView({
+  lines,
+  ...rowProps
+}: LineListProps): ReactElement {
   return (
     <>
       {lines.map(line => (

@@ -30,7 +30,11 @@ interface LineReadingProps {
 /** Shows what the typed text was understood as. A press adds it, like the return key. */
 export function LineReading({ lines, onPress }: LineReadingProps): ReactElement {
   const formats = useFormats();
-  const text = lines.length > 1 ? `${lines.length} ingredients` : describeReading(lines[0], formats);
+  const [firstLine] = lines;
+  const text =
+    firstLine && lines.length === 1
+      ? describeReading(firstLine, formats)
+      : `${lines.length} ingredients`;
 
   return (
     <Touchable label={`Add ${text}`} onPress={onPress} className="max-w-32 justify-center pr-2.5">

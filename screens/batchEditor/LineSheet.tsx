@@ -55,7 +55,12 @@ export function LineSheet({ subject, isNew, context, actions }: LineSheetProps):
         <>
           <View className="flex-row gap-2.5">
             {!isNew && (
-              <Button label="Remove" variant="danger" onPress={() => actions.removeLine(subject.id)} className="flex-1" />
+              <Button
+                label="Remove"
+                variant="danger"
+                onPress={() => actions.removeLine(subject.id)}
+                className="flex-1"
+              />
             )}
             <Button label={isNew ? 'Add to pot' : 'Done'} onPress={submitLine} className="flex-1" />
           </View>
@@ -69,7 +74,11 @@ export function LineSheet({ subject, isNew, context, actions }: LineSheetProps):
           subtitle={`${formats.formatInteger(ingredient.kcalPer100)} kcal per 100 g${approximateMark}`}
           leading={<FoodIcon group={context.index.findOption(ingredient.id)?.food?.group} />}
           control={
-            <LinkButton label="Change" accessibilityLabel="Change food" onPress={() => actions.changeFood(subject)} />
+            <LinkButton
+              label="Change"
+              accessibilityLabel="Change food"
+              onPress={() => actions.changeFood(subject)}
+            />
           }
         />
       </Card>
@@ -78,7 +87,11 @@ export function LineSheet({ subject, isNew, context, actions }: LineSheetProps):
         <ListRow
           title="Use this weight next time"
           control={
-            <ToggleSwitch label="Use this weight next time" isOn={shouldKeepWeight} onChange={setShouldKeepWeight} />
+            <ToggleSwitch
+              label="Use this weight next time"
+              isOn={shouldKeepWeight}
+              onChange={setShouldKeepWeight}
+            />
           }
         />
       )}

@@ -16,13 +16,21 @@ interface LinesSectionProps extends DraftProps {
   onSubmitBlank: () => void;
 }
 
-export function LinesSection({ inputRef, fieldError, onSubmitBlank, ...draftProps }: LinesSectionProps): ReactElement {
+export function LinesSection({
+  inputRef,
+  fieldError,
+  onSubmitBlank,
+  ...draftProps
+}: LinesSectionProps): ReactElement {
   const { lines } = draftProps.state.draft;
   const { editedSubject, actions } = useLineActions(draftProps);
   const [isPasting, setIsPasting] = useState(false);
 
   return (
-    <Section title="Ingredients" action={{ label: 'Paste a list', onPress: () => setIsPasting(true) }}>
+    <Section
+      title="Ingredients"
+      action={{ label: 'Paste a list', onPress: () => setIsPasting(true) }}
+    >
       <Card isFlush>
         <LineList lines={lines} context={draftProps.context} actions={actions} />
         <LineField

@@ -29,6 +29,12 @@ export function NoteField({ state, inputRef, error }: NoteFieldProps): ReactElem
       error={error}
     />
   ) : (
-    <LinkButton label="Add a note" icon={Pencil} color="foreground-muted" onPress={() => setIsOpen(true)} className="-my-2 self-start" />
+    <LinkButton
+      label="Add a note"
+      icon={Pencil}
+      color="foreground-muted"
+      onPress={() => setIsOpen(true)}
+      className="-my-2 self-start"
+    />
   );
 }

@@ -27,7 +27,11 @@ function describeList(list: ParsedList): string {
 }
 
 /** The text is part of the draft, so closing the sheet keeps it. */
-export function PasteSheet({ state, context, onClose }: DraftProps & { onClose: () => void }): ReactElement {
+export function PasteSheet({
+  state,
+  context,
+  onClose,
+}: DraftProps & { onClose: () => void }): ReactElement {
   const { generateId } = useServices();
   const { pastedText, lines } = state.draft;
   const deferredText = useDeferredValue(pastedText);
@@ -40,13 +44,20 @@ export function PasteSheet({ state, context, onClose }: DraftProps & { onClose: 
     if (list.status === 'parsed' && list.lines.length === 0) {
       setIsEmptyListRefused(true);
     } else if (getListError(list, lines.length, context.locale) === null) {
-      state.setDraft(draft => appendLines(draft, { field: 'pastedText', list }, context, generateId));
+      state.setDraft(draft =>
+        appendLines(draft, { field: 'pastedText', list }, context, generateId),
+      );
       onClose();
     }
   }
 
   return (
-    <Sheet isOpen title="Paste a list" onClose={onClose} footer={<Button label="Add to pot" onPress={addLines} />}>
+    <Sheet
+      isOpen
+      title="Paste a list"
+      onClose={onClose}
+      footer={<Button label="Add to pot" onPress={addLines} />}
+    >
       <TextField
         label="Ingredient list"
         isLabelHidden

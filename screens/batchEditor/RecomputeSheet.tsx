@@ -36,7 +36,11 @@ export function RecomputeSheet({ batch, save }: RecomputeSheetProps): ReactEleme
       footer={
         <>
           <Button label="Update servings" onPress={() => save.answerRecompute(true)} />
-          <Button label="Keep as logged" variant="secondary" onPress={() => save.answerRecompute(false)} />
+          <Button
+            label="Keep as logged"
+            variant="secondary"
+            onPress={() => save.answerRecompute(false)}
+          />
           <MedicalNotice />
         </>
       }
@@ -45,8 +49,14 @@ export function RecomputeSheet({ batch, save }: RecomputeSheetProps): ReactEleme
         {`This pot has ${servedText}. Update them to the new figures, or keep what was logged.`}
       </Typography>
       <DividedList>
-        <ListRow title="Before" value={`${formats.formatInteger(oldKcal)} kcal a ${batch.portionUnit}`} />
-        <ListRow title="Now" value={`${formats.formatInteger(newKcal)} kcal a ${fields.portionUnit}`} />
+        <ListRow
+          title="Before"
+          value={`${formats.formatInteger(oldKcal)} kcal a ${batch.portionUnit}`}
+        />
+        <ListRow
+          title="Now"
+          value={`${formats.formatInteger(newKcal)} kcal a ${fields.portionUnit}`}
+        />
       </DividedList>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, useState } from 'react';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { showUndoToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import type { DraftState } from './useBatchDraft';
 
 interface RestoredDraftBannerProps {
@@ -10,18 +10,22 @@ interface RestoredDraftBannerProps {
   isEditing: boolean;
 }
 
-export function RestoredDraftBanner({ state, isEditing }: RestoredDraftBannerProps): ReactElement | null {
+export function RestoredDraftBanner({
+  state,
+  isEditing,
+}: RestoredDraftBannerProps): ReactElement | null {
   const { draft, initialDraft, setDraft } = state;
   const [isCleared, setIsCleared] = useState(false);
   const requestedDish = isEditing ? '' : initialDraft.dishName;
 
   function clearDraft(): void {
-    setDraft(initialDraft);
-    setIsCleared(true);
-    showUndoToast('Draft cleared', () => {
+    const undoClear = (): void => {
       setDraft(draft);
       setIsCleared(false);
-    });
+    };
+    setDraft(initialDraft);
+    setIsCleared(true);
+    showToast({ message: 'Draft cleared', action: { label: 'Undo', onPress: undoClear } });
   }
 
   if (isCleared) {

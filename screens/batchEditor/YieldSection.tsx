@@ -31,7 +31,13 @@ interface YieldSectionProps extends DraftProps {
   isSubmitted: boolean;
 }
 
-export function YieldSection({ state, context, inputRef, error, isSubmitted }: YieldSectionProps): ReactElement {
+export function YieldSection({
+  state,
+  context,
+  inputRef,
+  error,
+  isSubmitted,
+}: YieldSectionProps): ReactElement {
   const { draft, setDraft, updateDraft } = state;
   const { portionUnit } = draft;
   const { formatPortions } = useFormats();

@@ -67,5 +67,11 @@ export function useLineForm(subject: LineSubject, context: ParseContext): LineFo
       : { ingredient, unit, grams: grams / householdQuantity };
   }
 
-  return { form, unit: values.unit, changeUnit, previewLine, typedUnitWeight: getTypedUnitWeight() };
+  return {
+    form,
+    unit: values.unit,
+    changeUnit,
+    previewLine,
+    typedUnitWeight: getTypedUnitWeight(),
+  };
 }

@@ -9,7 +9,11 @@ import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
-import { useCreateIngredient, useIngredients, useUpdateIngredient } from '../../hooks/useIngredients';
+import {
+  useCreateIngredient,
+  useIngredients,
+  useUpdateIngredient,
+} from '../../hooks/useIngredients';
 import type { StackRouteProps } from '../../navigation/routes';
 import { createPickAction } from './createPickAction';
 import { DeleteIngredientButton } from './DeleteIngredientButton';
@@ -17,7 +21,10 @@ import { NutrientFields } from './NutrientFields';
 import { UnitWeightFields } from './UnitWeightFields';
 import { useIngredientForm } from './useIngredientForm';
 
-export function IngredientEditorScreen({ navigation, route }: StackRouteProps<'IngredientEditor'>): ReactElement {
+export function IngredientEditorScreen({
+  navigation,
+  route,
+}: StackRouteProps<'IngredientEditor'>): ReactElement {
   const { ingredientId, name, caller } = route.params;
   const ownIngredients = useIngredients().data;
   // Kept from the list that opened this screen, so a deletion cannot turn it into a new form.
@@ -63,7 +70,9 @@ export function IngredientEditorScreen({ navigation, route }: StackRouteProps<'I
         </FooterPanel>
       }
     >
-      {ingredient && <NoticeBanner tone="neutral" message="Pots you have already saved keep their figures." />}
+      {ingredient && (
+        <NoticeBanner tone="neutral" message="Pots you have already saved keep their figures." />
+      )}
       <FormTextField
         control={form.control}
         name="name"
@@ -74,7 +83,11 @@ export function IngredientEditorScreen({ navigation, route }: StackRouteProps<'I
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('kcal')}
       />
-      <NutrientFields form={form} isApproximate={ingredient?.isApproximate ?? false} onSubmit={saveIngredient} />
+      <NutrientFields
+        form={form}
+        isApproximate={ingredient?.isApproximate ?? false}
+        onSubmit={saveIngredient}
+      />
       <UnitWeightFields form={form} unitGrams={ingredient?.unitGrams ?? {}} />
       {ingredient && <DeleteIngredientButton ingredient={ingredient} onDeleted={closeScreen} />}
       <UnsavedChangesSheet guard={guard} />

@@ -16,7 +16,10 @@ export interface IngredientSection {
   options: IngredientOption[];
 }
 
-type SearchProps = Omit<ComponentProps<typeof AutocompleteList>, 'items' | 'getKey' | 'renderItem' | 'footer'>;
+type SearchProps = Omit<
+  ComponentProps<typeof AutocompleteList>,
+  'items' | 'getKey' | 'renderItem' | 'footer'
+>;
 
 interface IngredientListProps extends SearchProps {
   sections: IngredientSection[];
@@ -24,10 +27,19 @@ interface IngredientListProps extends SearchProps {
 }
 
 /** Each row draws its own part of the section's card, so a long list is virtualised by row. */
-export function IngredientList({ sections, onSelect, ...searchProps }: IngredientListProps): ReactElement {
+export function IngredientList({
+  sections,
+  onSelect,
+  ...searchProps
+}: IngredientListProps): ReactElement {
   const ownIngredients = useIngredients().data;
   const rows = sections.flatMap(({ title, options }) =>
-    options.map((option, index) => ({ title, option, isFirst: index === 0, isLast: index === options.length - 1 })),
+    options.map((option, index) => ({
+      title,
+      option,
+      isFirst: index === 0,
+      isLast: index === options.length - 1,
+    })),
   );
 
   return (
@@ -38,7 +50,13 @@ export function IngredientList({ sections, onSelect, ...searchProps }: Ingredien
       renderItem={({ title, option, isFirst, isLast }) => (
         <>
           {isFirst && <SectionTitle title={title} />}
-          <View className={clsx('bg-surface px-4', isFirst && 'rounded-t-card', isLast && 'mb-3 rounded-b-card')}>
+          <View
+            className={clsx(
+              'bg-surface px-4',
+              isFirst && 'rounded-t-card',
+              isLast && 'mb-3 rounded-b-card',
+            )}
+          >
             <IngredientOptionRow
               option={option}
               lastUsedAt={ownIngredients?.find(({ id }) => id === option.ingredient.id)?.lastUsedAt}

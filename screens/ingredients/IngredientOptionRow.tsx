@@ -28,11 +28,17 @@ interface IngredientOptionRowProps {
   onPress: () => void;
 }
 
-export function IngredientOptionRow({ option, lastUsedAt, onPress }: IngredientOptionRowProps): ReactElement {
+export function IngredientOptionRow({
+  option,
+  lastUsedAt,
+  onPress,
+}: IngredientOptionRowProps): ReactElement {
   const { name, kcalPer100, isApproximate } = option.ingredient;
   const todayKey = useTodayKey();
   const kcalText = useFormats().formatInteger(kcalPer100);
-  const subtitle = describeOption(option, lastUsedAt ? describeLastUse(lastUsedAt, todayKey) : undefined) || undefined;
+  const subtitle =
+    describeOption(option, lastUsedAt ? describeLastUse(lastUsedAt, todayKey) : undefined) ||
+    undefined;
 
   return (
     <ListRow

@@ -14,7 +14,10 @@ import { IngredientList } from './IngredientList';
 import { OfflineBanner } from './OfflineBanner';
 import { useSearchSections } from './useSearchSections';
 
-export function IngredientSearchScreen({ navigation, route }: StackRouteProps<'IngredientSearch'>): ReactElement {
+export function IngredientSearchScreen({
+  navigation,
+  route,
+}: StackRouteProps<'IngredientSearch'>): ReactElement {
   const { caller } = route.params;
   const [query, setQuery] = useState(route.params.query);
   const ingredientsQuery = useIngredients();
@@ -32,7 +35,11 @@ export function IngredientSearchScreen({ navigation, route }: StackRouteProps<'I
     <Screen
       isScrollable={false}
       header={<TitleBar title="Add ingredient" />}
-      footer={<AddManuallyFooter onPress={() => navigation.navigate('IngredientEditor', { caller, name: query.trim() })} />}
+      footer={
+        <AddManuallyFooter
+          onPress={() => navigation.navigate('IngredientEditor', { caller, name: query.trim() })}
+        />
+      }
     >
       <QueryContent query={ingredientsQuery}>
         {() => (

@@ -8,6 +8,11 @@ import { ListRow } from '../../components/ListRow';
 export function IngredientsRow(): ReactElement {
   const navigation = useNavigation();
   return (
-    <ListRow title="My ingredients" leading={<IconTile icon={ShoppingBasket} />} hasChevron onPress={() => navigation.navigate('Ingredients')} />
+    <ListRow
+      title="My ingredients"
+      leading={<IconTile icon={ShoppingBasket} />}
+      hasChevron
+      onPress={() => navigation.navigate('Ingredients')}
+    />
   );
 }

@@ -17,7 +17,13 @@ interface LineChoicesProps {
 }
 
 /** Asks about the first unsure part of a flagged line, with the likely answers one tap away. */
-export function LineChoices({ line, context, onChange, onSearch, onEditAmount }: LineChoicesProps): ReactElement {
+export function LineChoices({
+  line,
+  context,
+  onChange,
+  onSearch,
+  onEditAmount,
+}: LineChoicesProps): ReactElement {
   const { subject, text, choices } = getLineQuestion(line, context, useFormats());
 
   return (

@@ -26,20 +26,35 @@ interface NutrientFieldsProps {
   onSubmit: () => void;
 }
 
-export function NutrientFields({ form, isApproximate, onSubmit }: NutrientFieldsProps): ReactElement {
+export function NutrientFields({
+  form,
+  isApproximate,
+  onSubmit,
+}: NutrientFieldsProps): ReactElement {
   const { control } = form;
   const { locale } = useSettings();
   const { formatInteger } = useFormats();
-  const [basis, servingText, kcalText] = useWatch({ control, name: ['basis', 'servingGrams', 'kcal'] });
+  const [basis, servingText, kcalText] = useWatch({
+    control,
+    name: ['basis', 'servingGrams', 'kcal'],
+  });
   const isPerServing = basis === 'perServing';
   const servingGrams = parseNumber(servingText, locale);
   const kcal = parseNumber(kcalText, locale);
   const numberFieldProps = { control, inputMode: 'decimal', submitBehavior: 'submit' } as const;
 
   return (
-    <Section title="Nutrition" detail={isApproximate ? 'Approximate, from a similar food' : undefined}>
+    <Section
+      title="Nutrition"
+      detail={isApproximate ? 'Approximate, from a similar food' : undefined}
+    >
       <Card className="gap-3">
-        <SegmentedControl label="Figures are" options={BASIS_OPTIONS} value={basis} onChange={value => form.setValue('basis', value)} />
+        <SegmentedControl
+          label="Figures are"
+          options={BASIS_OPTIONS}
+          value={basis}
+          onChange={value => form.setValue('basis', value)}
+        />
         {isPerServing && (
           <FormTextField
             {...numberFieldProps}

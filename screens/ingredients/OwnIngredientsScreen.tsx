@@ -35,7 +35,11 @@ export function OwnIngredientsScreen({ navigation }: StackRouteProps<'Ingredient
     <Screen
       isScrollable={false}
       header={<TitleBar title="My ingredients" />}
-      footer={<AddManuallyFooter onPress={() => navigation.navigate('IngredientEditor', { name: query.trim() })} />}
+      footer={
+        <AddManuallyFooter
+          onPress={() => navigation.navigate('IngredientEditor', { name: query.trim() })}
+        />
+      }
     >
       <QueryContent query={ingredientsQuery}>
         {ingredients =>
@@ -52,8 +56,16 @@ export function OwnIngredientsScreen({ navigation }: StackRouteProps<'Ingredient
               query={query}
               onChangeQuery={setQuery}
               sections={listOwnSections(index, query)}
-              onSelect={({ ingredient }) => navigation.navigate('IngredientEditor', { ingredientId: ingredient.id })}
-              emptyContent={<EmptyMessage icon={SearchX} title="None of yours match" message="Try another name, or add it." />}
+              onSelect={({ ingredient }) =>
+                navigation.navigate('IngredientEditor', { ingredientId: ingredient.id })
+              }
+              emptyContent={
+                <EmptyMessage
+                  icon={SearchX}
+                  title="None of yours match"
+                  message="Try another name, or add it."
+                />
+              }
             />
           )
         }

@@ -27,9 +27,19 @@ export function UnitWeightFields({ form, unitGrams }: UnitWeightFieldsProps): Re
     <Section title="Weights" detail="Optional">
       <Card className="gap-3">
         <View className="flex-row flex-wrap gap-3">
-          <FormTextField {...fieldProps} name="gramsPer100Ml" label="100 ml weighs" placeholder="100" />
+          <FormTextField
+            {...fieldProps}
+            name="gramsPer100Ml"
+            label="100 ml weighs"
+            placeholder="100"
+          />
           {units.map(unit => (
-            <FormTextField {...fieldProps} key={unit} name={`unitGrams.${unit}`} label={`1 ${unit} weighs`} />
+            <FormTextField
+              {...fieldProps}
+              key={unit}
+              name={`unitGrams.${unit}`}
+              label={`1 ${unit} weighs`}
+            />
           ))}
         </View>
         <Typography variant="caption" color="foreground-muted">

@@ -10,7 +10,7 @@ const BLANK_QUERY_RESULT_COUNT = 10;
 
 /** The first line of a template is its main ingredient, which makes it a staple. */
 function listStaples(templates: DishTemplate[], index: IngredientIndex): IngredientOption[] {
-  return [...new Set(templates.map(({ lines }) => lines[0].catalogId))]
+  return [...new Set(templates.flatMap(({ lines }) => lines[0]?.catalogId ?? []))]
     .map(catalogId => index.getCatalogOption(catalogId))
     .filter(option => !option.isOwn)
     .slice(0, BLANK_QUERY_RESULT_COUNT);
@@ -25,7 +25,10 @@ export function useSearchSections(typedQuery: string): IngredientSection[] {
     if (query === '') {
       return [
         { title: 'Recent', options: index.search('', BLANK_QUERY_RESULT_COUNT) },
-        { title: 'Common ingredients', options: listStaples(ingredientSource.listTemplates(), index) },
+        {
+          title: 'Common ingredients',
+          options: listStaples(ingredientSource.listTemplates(), index),
+        },
       ];
     }
     const options = index.search(query);

@@ -5,6 +5,7 @@ import { Section } from '../../components/Section';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useSettingsMutations';
 import { RemindersRow } from '../reminders/RemindersRow';
+import { IngredientsRow } from '../ingredients/IngredientsRow';
 import { KatoriSizeRow } from './KatoriSizeRow';
 import { RegionRow } from './RegionRow';
 
@@ -18,6 +19,7 @@ export function KitchenSection(): ReactElement {
         <KatoriSizeRow />
         <RegionRow region={settings.region} onChange={region => updateSettings({ region })} />
         <RemindersRow />
+        <IngredientsRow />
       </DividedList>
     </Section>
   );

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { DeleteButton } from '../../components/DeleteButton';
+import type { Ingredient } from '../../domain/entities/ingredient';
+import { useDeleteIngredient } from '../../hooks/useIngredients';
+
+interface DeleteIngredientButtonProps {
+  ingredient: Ingredient;
+  onDeleted: () => void;
+}
+
+export function DeleteIngredientButton({
+  ingredient,
+  onDeleted,
+}: DeleteIngredientButtonProps): ReactElement {
+  const effect = ingredient.catalogId
+    ? 'Your changes to it go, and it stays among the common ingredients.'
+    : 'You will no longer find it in search.';
+  return (
+    <DeleteButton
+      label="Delete ingredient"
+      question={{
+        title: `Delete ${ingredient.name}?`,
+        message: `${effect} Pots you have already saved keep it, with the same figures.`,
+        confirmLabel: 'Delete',
+      }}
+      rowId={ingredient.id}
+      deletion={useDeleteIngredient()}
+      onDeleted={onDeleted}
+    />
+  );
+}
