@@ -7,7 +7,7 @@ const sharedConfig = {
 const nodeProject = {
   ...sharedConfig,
   displayName: 'node',
-  testMatch: ['**/*.test.ts'],
+  testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/failOnConsole.ts'],
   transform: {
     '\\.(m?js|tsx?)$': [
@@ -20,6 +20,15 @@ const nodeProject = {
     ],
   },
   transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+};
+
+/** `*.server.test.ts` also runs in plain Node, against the real API and a temporary database. */
+const serverProject = {
+  ...nodeProject,
+  displayName: 'server',
+  testMatch: ['**/*.server.test.ts'],
+  globalSetup: '<rootDir>/test/jest/startApi.js',
+  globalTeardown: '<rootDir>/test/jest/stopApi.js',
 };
 
 /** `*.test.tsx` runs on each platform's React Native runtime, with the app's compiled styles. */
@@ -46,6 +55,11 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+  projects: [
+    nodeProject,
+    serverProject,
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
   testTimeout: 120_000,
 };

@@ -13,6 +13,7 @@ from degchi.main import create_app
 from degchi.worker import create_celery_app
 from dev.fake_stores.stores import FakeStores
 from dev.mail_catcher import MailCatcher
+from dev.restore_router import router as restore_router
 from dev.router import create_dev_router
 from dev.settings import get_state_directory, load_dev_settings
 
@@ -30,6 +31,7 @@ def create_dev_app() -> FastAPI:
     app = create_app(settings, stores.clients)
     mail_catcher = MailCatcher(Path(os.environ[MAIL_DIRECTORY_VARIABLE]))
     app.include_router(create_dev_router(stores, mail_catcher))
+    app.include_router(restore_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
