@@ -37,6 +37,7 @@ def run_api(
     ] = None,
     reload: Annotated[bool, typer.Option(help="Restart when a source file changes.")] = False,
     access_log: bool = True,
+    log_level: str = "info",
 ) -> None:
     """Run the API with the fake stores and the SMTP catcher."""
     prepare_database_or_exit()
@@ -57,6 +58,7 @@ def run_api(
                 workers=workers,
                 reload=reload,
                 access_log=access_log,
+                log_level=log_level,
             )
 
 

@@ -28,7 +28,7 @@ def run_temporary_api() -> None:
         print(f"http://127.0.0.1:{port}", flush=True)
         Thread(target=terminate_on_end_of_input, daemon=True).start()
         try:
-            run_api(port=port, access_log=False)
+            run_api(port=port, log_level="warning")
         finally:
             shutil.rmtree(get_state_directory(), ignore_errors=True)
 
