@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import type { Entitlement } from '../../domain/entitlement';
 import type { Schemas } from './apiTypes';
 
 export async function requestCode(client: AxiosInstance, email: string): Promise<void> {
@@ -21,15 +22,23 @@ export async function deleteUser(client: AxiosInstance): Promise<void> {
   await client.delete('/account');
 }
 
-export async function fetchEntitlement(
-  client: AxiosInstance,
-): Promise<Schemas['EntitlementResponse']> {
-  return (await client.get<Schemas['EntitlementResponse']>('/entitlement')).data;
+function parseEntitlement(body: Schemas['EntitlementResponse']): Entitlement {
+  const { status, validUntil, orderId, store } = body;
+  return {
+    status,
+    validUntil: validUntil === null ? null : Date.parse(validUntil),
+    orderId,
+    store,
+  };
+}
+
+export async function fetchEntitlement(client: AxiosInstance): Promise<Entitlement> {
+  return parseEntitlement((await client.get('/entitlement')).data);
 }
 
 export async function verifyReceipt(
   client: AxiosInstance,
   body: Schemas['VerifyPurchaseRequest'],
-): Promise<Schemas['EntitlementResponse']> {
-  return (await client.post<Schemas['EntitlementResponse']>('/entitlement/verify', body)).data;
+): Promise<Entitlement> {
+  return parseEntitlement((await client.post('/entitlement/verify', body)).data);
 }
