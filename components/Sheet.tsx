@@ -8,6 +8,7 @@ import { useBottomInset } from '../theme/layout';
 import { TRANSITION_TIMING } from '../theme/motion';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { useRegisterOpenSheet } from './openSheets';
 import { Typography } from './Typography';
 
 const SLIDE_DISTANCE = 80;
@@ -39,6 +40,7 @@ function OpenSheet({
   isScrollable = true,
   children,
 }: SheetProps): ReactElement {
+  useRegisterOpenSheet();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const progress = useSharedValue(0);

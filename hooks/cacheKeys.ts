@@ -4,6 +4,8 @@ import type { TimeRange } from '../domain/days';
 /** Any change to the ledger invalidates every key that starts with `ledger`. */
 export const cacheKeys = {
   ledgerStore: ['ledgerStore'],
+  plusProduct: ['plusProduct'],
+  entitlementCheck: (accountId: string | undefined) => ['entitlementCheck', accountId],
   ledger: ['ledger'],
   settings: ['ledger', 'settings'],
   members: ['ledger', 'members'],

@@ -2,7 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useAllMembers } from '../hooks/useMembers';
+import { useAccount } from '../hooks/useAccount';
+import { AccountPrompts } from '../screens/account/AccountPrompts';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { SignInCodeScreen } from '../screens/account/SignInCodeScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ReminderEditorScreen } from '../screens/reminders/ReminderEditorScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
@@ -12,23 +18,34 @@ import { IngredientSearchScreen } from '../screens/ingredients/IngredientSearchS
 import { OwnIngredientsScreen } from '../screens/ingredients/OwnIngredientsScreen';
 import { MemberEditorScreen } from '../screens/settings/MemberEditorScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
+import { useAppStage } from './useAppStage';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack(): ReactElement {
-  const isSetupComplete = useAllMembers().length > 0;
+  const stage = useAppStage();
+  const isSignedIn = useAccount() !== null;
   const isMotionReduced = useReducedMotion();
 
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <AccountPrompts routeName={state.routes[state.index]?.name} />
+        </>
+      )}
     >
-      {isSetupComplete ? (
+      {stage === 'ledger' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          {isSignedIn && <Stack.Screen name="Backup" component={BackupScreen} />}
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Ingredients" component={OwnIngredientsScreen} />
@@ -43,12 +60,20 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
           </Stack.Group>
         </>
-      ) : (
-        <>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          <Stack.Screen name="Setup" component={SetupScreen} />
-        </>
       )}
+      {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+      {stage === 'restore' && <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />}
+      {/* The key closes these screens when the stage changes. The first one opens the setup stage. */}
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen
+          name="Upgrade"
+          component={UpgradeScreen}
+          options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+        />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -41,6 +41,11 @@ export type StackRoutes = {
   ReminderEditor: { reminderId?: string } | undefined;
   Export: undefined;
   Upgrade: undefined;
+  SignIn: { email?: string } | undefined;
+  SignInCode: { email: string };
+  RestoreBackup: undefined;
+  Backup: undefined;
+  DeleteAccount: undefined;
 };
 
 export type StackRouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

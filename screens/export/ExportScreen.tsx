@@ -11,6 +11,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
 import { useShareExport } from '../../hooks/useShareExport';
 import { ExportOptionRow } from './ExportOptionRow';
+import { ServerArchiveSection } from './ServerArchiveSection';
 
 const EXPORT_OPTIONS = [
   {
@@ -59,6 +60,7 @@ export function ExportScreen(): ReactElement {
           These work offline. The file goes only where you send it.
         </Typography>
       </Section>
+      <ServerArchiveSection />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '../../components/Card';
@@ -10,6 +12,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
 import { catalogCredits } from '../../domain/catalog/credits';
+import { useWebLinks } from '../../hooks/useWebLinks';
 
 const TOPICS = [
   {
@@ -30,6 +33,7 @@ const TOPICS = [
 ];
 
 export function AboutSection(): ReactElement {
+  const { openPrivacyPolicy, openTerms } = useWebLinks();
   const [openTopic, setOpenTopic] = useState<(typeof TOPICS)[number] | null>(null);
 
   return (
@@ -44,6 +48,18 @@ export function AboutSection(): ReactElement {
             onPress={() => setOpenTopic(topic)}
           />
         ))}
+        <ListRow
+          title="Privacy policy"
+          leading={<IconTile icon={ShieldCheck} />}
+          hasChevron
+          onPress={openPrivacyPolicy}
+        />
+        <ListRow
+          title="Terms of use"
+          leading={<IconTile icon={ScrollText} />}
+          hasChevron
+          onPress={openTerms}
+        />
       </DividedList>
       {openTopic && (
         <Sheet isOpen title={openTopic.title} onClose={() => setOpenTopic(null)}>

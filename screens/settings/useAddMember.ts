@@ -1,7 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns the press handler of every "Add member" control. */
+import { showToast } from '../../components/toast';
+import { MEMBER_LIMITS } from '../../domain/entitlement';
+import { useActiveMembers } from '../../hooks/useMembers';
+import { usePlusStatus } from '../../hooks/usePlus';
+
+/** Returns the press handler of every "Add member" control. It enforces the plan's limit. */
 export function useAddMember(): () => void {
   const navigation = useNavigation();
-  return () => navigation.navigate('MemberEditor');
+  const memberCount = useActiveMembers().length;
+  const hasPlus = usePlusStatus() === 'active';
+
+  return () => {
+    if (memberCount < MEMBER_LIMITS[hasPlus ? 'plus' : 'free']) {
+      navigation.navigate('MemberEditor');
+    } else if (hasPlus) {
+      showToast({
+        tone: 'danger',
+        message: `Plus has room for ${MEMBER_LIMITS.plus} members. Remove one to add another.`,
+      });
+    } else {
+      navigation.navigate('Upgrade');
+    }
+  };
 }

@@ -9,7 +9,8 @@ import { LinkButton } from '../../components/LinkButton';
 interface SetupHeaderProps {
   stepIndex: number;
   stepCount: number;
-  onBack: () => void;
+  /** Omitted where there is no earlier step or screen. */
+  onBack?: () => void;
   onSkip: () => void;
 }
 
@@ -21,7 +22,9 @@ export function SetupHeader({
 }: SetupHeaderProps): ReactElement {
   return (
     <View className="flex-row items-center justify-between px-page py-2">
-      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      <View className="min-h-touch min-w-touch">
+        {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+      </View>
       <View
         accessible
         role="img"

@@ -8,6 +8,7 @@ import { MedicalNotice } from '../../components/MedicalNotice';
 import { Screen } from '../../components/Screen';
 import type { MemberFields } from '../../domain/entities/member';
 import { getRegionLocale } from '../../domain/entities/settings';
+import { useAccount } from '../../hooks/useAccount';
 import { useSettings } from '../../hooks/useSettings';
 import { useCompleteSetup } from '../../hooks/useSettingsMutations';
 import type { StackRouteProps } from '../../navigation/routes';
@@ -30,6 +31,7 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
   const completion = useCompleteSetup();
   const isSaving = completion.isPending || completion.isSuccess;
   const step = STEPS[stepIndex];
+  const leaveSetup = useAccount() ? undefined : navigation.goBack;
 
   // Going back returns to the previous step before it leaves the screen.
   usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
@@ -49,7 +51,7 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
         <SetupHeader
           stepIndex={stepIndex}
           stepCount={STEPS.length}
-          onBack={navigation.goBack}
+          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : leaveSetup}
           onSkip={saveSetup}
         />
       }

@@ -7,6 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { NewerDatabaseError } from '../../db/migrate';
 import { useOpenLedger } from '../../hooks/useOpenLedger';
 import { FailureScreen } from './FailureScreen';
+import { SessionProvider } from './SessionProvider';
 
 const NEWER_VERSION_TEXT = {
   title: 'Update Degchi to continue',
@@ -23,7 +24,7 @@ const OPEN_FAILURE_TEXT = {
 /** Renders `children` once the ledger is open. A ledger that fails to open is left untouched. */
 export function LedgerProvider({ children }: { children: ReactNode }): ReactElement {
   const { crashReporter } = useServices();
-  const { data: store, error, refetch } = useOpenLedger();
+  const { data: ledger, error, refetch } = useOpenLedger();
 
   useEffect(() => {
     if (error) {
@@ -31,8 +32,12 @@ export function LedgerProvider({ children }: { children: ReactNode }): ReactElem
     }
   }, [crashReporter, error]);
 
-  if (store) {
-    return <LedgerContext value={store}>{children}</LedgerContext>;
+  if (ledger) {
+    return (
+      <LedgerContext value={ledger.store}>
+        <SessionProvider session={ledger.session}>{children}</SessionProvider>
+      </LedgerContext>
+    );
   }
   if (error) {
     const text = error instanceof NewerDatabaseError ? NEWER_VERSION_TEXT : OPEN_FAILURE_TEXT;

@@ -6,6 +6,7 @@ import { MedicalNotice } from '../../components/MedicalNotice';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import type { StackRouteProps } from '../../navigation/routes';
+import { EmailForm } from '../account/EmailForm';
 import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen({ navigation }: StackRouteProps<'Welcome'>): ReactElement {
@@ -20,6 +21,7 @@ export function WelcomeScreen({ navigation }: StackRouteProps<'Welcome'>): React
           Cook once, serve by the katori, and know what everyone at home ate.
         </Typography>
       </View>
+      <EmailForm />
       <Button
         label="Continue as guest"
         variant="secondary"

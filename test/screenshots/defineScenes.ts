@@ -5,7 +5,11 @@ import { expect, test } from '../e2e/support/fixtures';
 import type { Phone } from '../e2e/support/Phone';
 
 /** Brings the app to one state, and ends with an assertion that the state is on screen. */
-type SceneSteps = (fixtures: { page: Page; phone: Phone }) => Promise<void>;
+type SceneSteps = (fixtures: {
+  page: Page;
+  phone: Phone;
+  consoleErrors: string[];
+}) => Promise<void>;
 
 const colorSchemes = process.env.COLOR_SCHEME ? [process.env.COLOR_SCHEME] : ['light', 'dark'];
 const SETTLE_DELAY_MS = 400;
@@ -25,8 +29,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 /** Saves each scene as `screenshots/NAME-SCHEME-WIDTH.png` and scans it with axe. */
 export function defineScenes(scenes: Record<string, SceneSteps>) {
   for (const [name, runSteps] of Object.entries(scenes)) {
-    test(name, async ({ page, phone, viewport }) => {
-      await runSteps({ page, phone });
+    test(name, async ({ page, phone, consoleErrors, viewport }) => {
+      await runSteps({ page, phone, consoleErrors });
       await page.mouse.move(0, 0);
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });

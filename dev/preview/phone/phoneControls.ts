@@ -1,11 +1,16 @@
+import { FakeBilling } from '../../FakeBilling';
 import { FakeConnectivity } from '../../FakeConnectivity';
 import { FakeNotifications } from '../../FakeNotifications';
 import { hasOfflineCookie, OFFLINE_COOKIE_NAME } from '../offlineCookie.mts';
 import { NOTIFICATION_STATE_KEY } from './storage';
 import { showNotification } from './systemBars';
 
+const BILLING_STATE_KEY = 'billing';
+
 /** The simulated phone's state outside the app. It survives a reload. */
 export class PhoneControls {
+  readonly apiUrl = `${location.origin}/api`;
+  readonly billing = new FakeBilling(this.apiUrl);
   readonly connectivity = new FakeConnectivity();
   readonly notifications = new FakeNotifications();
 
@@ -14,6 +19,10 @@ export class PhoneControls {
     this.notifications.setState(JSON.parse(localStorage.getItem(NOTIFICATION_STATE_KEY) ?? '{}'));
     this.notifications.onStateChange = state => {
       localStorage.setItem(NOTIFICATION_STATE_KEY, JSON.stringify(state));
+    };
+    this.billing.setState(JSON.parse(localStorage.getItem(BILLING_STATE_KEY) ?? '{}'));
+    this.billing.onStateChange = state => {
+      localStorage.setItem(BILLING_STATE_KEY, JSON.stringify(state));
     };
   }
 

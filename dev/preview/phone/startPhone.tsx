@@ -6,7 +6,6 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import { bundledIngredientSource } from '../../../services/ingredientSource';
 import type { Services } from '../../../services/services';
-import { unavailableBilling } from '../../../services/unavailableBilling';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { openBrowserSqlExecutor } from './browserSqlExecutor';
@@ -17,8 +16,8 @@ import { showSystemBars } from './systemBars';
 
 function createBrowserServices(phone: PhoneControls): Services {
   return {
-    apiUrl: `${location.origin}/api`,
-    billing: unavailableBilling,
+    apiUrl: phone.apiUrl,
+    billing: phone.billing,
     connectivity: phone.connectivity,
     crashReporter: { reportError: error => console.error(error) },
     DateTimePicker: BrowserDateTimePicker,

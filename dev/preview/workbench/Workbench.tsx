@@ -5,6 +5,7 @@ import { addSampleHousehold } from '../../sampleHousehold/addSampleHousehold';
 import { openSqlJsDatabase } from '../openSqlJsDatabase';
 import type { PhoneControls } from '../phone/phoneControls';
 import { installApp } from '../phone/storage';
+import { BillingControls } from './BillingControls';
 import { CaughtMail } from './CaughtMail';
 import { NetworkControls } from './NetworkControls';
 import { NotificationControls } from './NotificationControls';
@@ -71,6 +72,7 @@ export function Workbench(): ReactElement {
         {phone && (
           <>
             <NetworkControls phone={phone} />
+            <BillingControls phone={phone} />
             <NotificationControls phone={phone} />
           </>
         )}

@@ -1,0 +1,16 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+
+import { SessionContext } from '../../contexts/SessionContext';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import type { Session } from '../../services/session/session';
+
+interface SessionProviderProps {
+  session: Session;
+  children: ReactNode;
+}
+
+export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
+  useEffect(() => session.start(), [session]);
+  useForegroundEffect(() => session.handleForeground());
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

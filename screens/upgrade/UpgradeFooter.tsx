@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { FooterPanel } from '../../components/FooterPanel';
+import { LinkButton } from '../../components/LinkButton';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { usePlusStatus } from '../../hooks/usePlus';
+import { useWebLinks } from '../../hooks/useWebLinks';
+import { FooterHeading } from './FooterHeading';
+import { PendingPurchase } from './PendingPurchase';
+import { PlusOffer } from './PlusOffer';
+import { useUpgradeActions } from './useUpgradeActions';
+import { useValidityText } from './useValidityText';
+
+function ActivePlan(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <FooterHeading title="Plus is active">
+        {`${useValidityText()}. It renews then, unless you cancel it in your app store.`}
+      </FooterHeading>
+      <Button label="Done" onPress={navigation.goBack} />
+    </>
+  );
+}
+
+export function UpgradeFooter(): ReactElement {
+  const status = usePlusStatus();
+  const actions = useUpgradeActions();
+  const { openSubscriptions, openTerms, openPrivacyPolicy } = useWebLinks();
+  const { feedback, runningAction } = actions;
+  const isActive = status === 'active';
+  // A purchase is stored as pending before the store's own sheet opens over the offer.
+  const isPending = status === 'pending' && runningAction !== 'purchase';
+
+  return (
+    <FooterPanel>
+      {feedback && !isActive && <NoticeBanner {...feedback} />}
+      {isActive && <ActivePlan />}
+      {isPending && <PendingPurchase actions={actions} />}
+      {!isActive && !isPending && <PlusOffer actions={actions} />}
+      <View className="-mt-1.5 flex-row flex-wrap justify-center gap-x-5">
+        {isActive ? (
+          <LinkButton label="Manage subscription" onPress={openSubscriptions} />
+        ) : (
+          <LinkButton
+            label={runningAction === 'restore' ? 'Restoring…' : 'Restore purchase'}
+            isDisabled={runningAction !== null}
+            onPress={actions.restorePurchases}
+          />
+        )}
+        {status === 'expired' && <LinkButton label="Manage" onPress={openSubscriptions} />}
+        <LinkButton label="Terms" onPress={openTerms} />
+        <LinkButton label="Privacy" onPress={openPrivacyPolicy} />
+      </View>
+    </FooterPanel>
+  );
+}
