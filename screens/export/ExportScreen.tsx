@@ -18,19 +18,19 @@ const EXPORT_OPTIONS = [
     type: 'servings',
     icon: Soup,
     title: 'Servings',
-    subtitle: 'Who ate what, as a spreadsheet (CSV)',
+    subtitle: 'Who ate what · CSV spreadsheet',
   },
   {
     type: 'batches',
     icon: CookingPot,
     title: 'Pots',
-    subtitle: 'What you cooked, as a spreadsheet (CSV)',
+    subtitle: 'What you cooked · CSV spreadsheet',
   },
   {
     type: 'ledger',
     icon: FileBraces,
     title: 'Everything',
-    subtitle: 'The whole ledger in one file (JSON)',
+    subtitle: 'The whole ledger · JSON file',
   },
 ] as const;
 

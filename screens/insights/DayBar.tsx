@@ -7,11 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAnimatedFraction } from '../../components/useAnimatedFraction';
 import { usePalette, type ColorName } from '../../theme/colors';
 
-const styles = StyleSheet.create({
-  // A month has no room for 44-point columns. Today's date picker also opens each day.
-  column: { flex: 1, minWidth: 0, justifyContent: 'flex-end' },
-  bar: { minHeight: 4 },
-});
+const styles = StyleSheet.create({ bar: { minHeight: 4 } });
 
 interface DayBarProps {
   label: string;
@@ -36,7 +32,13 @@ export function DayBar({
   const heightStyle = useAnimatedStyle(() => ({ height: `${animatedFraction.get() * 100}%` }));
 
   return (
-    <Touchable label={label} isDisabled={!onPress} onPress={onPress} style={styles.column}>
+    <Touchable
+      label={label}
+      isDisabled={!onPress}
+      onPress={onPress}
+      // A month has no room for 44-point columns. Today's date picker also opens each day.
+      className="!min-w-0 flex-1 justify-end"
+    >
       <Animated.View style={[styles.bar, heightStyle]}>
         <View
           className={clsx(

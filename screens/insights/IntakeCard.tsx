@@ -64,7 +64,7 @@ export function IntakeCard({
         <EmptyMessage
           icon={ChartColumn}
           title={`No servings in this ${period.unit}`}
-          message="Log what is eaten, and each day shows here as a bar."
+          message="Each day that you log shows here as a bar."
         />
       )}
     </Card>

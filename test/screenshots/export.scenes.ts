@@ -1,0 +1,11 @@
+import { expect } from '../e2e/support/fixtures';
+import { openSettingsRow } from '../e2e/support/settings';
+import { defineScenes } from './defineScenes';
+
+defineScenes({
+  export: async ({ page, phone }) => {
+    await phone.startAsGuest();
+    await openSettingsRow(page, 'Export');
+    await expect(page.getByText('From this phone')).toBeVisible();
+  },
+});
