@@ -19,7 +19,7 @@ export function NutritionSummary({ nutrients, caption }: NutritionSummaryProps):
 
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-2">
-      <View className="grow basis-28">
+      <View className="grow basis-24">
         <Typography variant="title">
           {formatInteger(nutrients.kcal)}
           <Typography variant="secondary" color="foreground-muted">

@@ -10,8 +10,8 @@ import { ProgressBar } from './ProgressBar';
 import { useAnimatedFraction } from './useAnimatedFraction';
 
 const MAX_GLYPH_COUNT = 8;
-const GLYPH_GAP = 3;
-const SMALL_GLYPH_WIDTH = 16;
+const GLYPH_GAP = 2;
+const SMALL_GLYPH_WIDTH = 15;
 const MAX_LARGE_GLYPH_WIDTH = 52;
 
 interface RemainingBarProps {

@@ -60,7 +60,7 @@ function OpenSheet({
       onRequestClose={onClose}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim/50" onPress={onClose} />
+        <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim/60" onPress={onClose} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '../theme/colors';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { FieldError } from './FieldError';
 import { Icon, type IconGlyph } from './Icon';
 import { ThemedInput, type ThemedInputProps } from './ThemedInput';
@@ -70,7 +71,11 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Typography variant="secondary" color="foreground-muted">
+          <Typography
+            variant="secondary"
+            color="foreground-muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {suffix}
           </Typography>
         )}

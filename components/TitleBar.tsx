@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -28,7 +29,13 @@ export function TitleBar({ title, exit = 'back', onExit, trailing }: TitleBarPro
       <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? navigation.goBack} />
       <View className="flex-1">
         {title !== undefined && (
-          <Typography role="heading" variant="heading" className="text-center" numberOfLines={2}>
+          <Typography
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="text-center"
+            numberOfLines={2}
+          >
             {title}
           </Typography>
         )}

@@ -1,11 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import tokens from './tokens.json';
 
 const { fonts, typeScale } = tokens;
 
-/** The cap on font scaling for text inside a fixed shape, such as a ring or the tab bar. */
+/** The cap on font scaling for text in a fixed shape or a pinned bar, such as the tab bar. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** Whether the system font size is so large that side-by-side layouts need to make room. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+}
 
 /** The field around an input draws the focus indicator. */
 const inputReset = { outlineStyle: 'solid', outlineWidth: 0 } as const;

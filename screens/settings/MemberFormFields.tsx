@@ -8,6 +8,7 @@ import { Typography } from '../../components/Typography';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import { nutrientNames } from '../../domain/nutrition';
 import { targetFieldByNutrient } from '../../domain/targets';
+import { useIsLargeText } from '../../theme/typography';
 import type { MemberForm } from './useMemberForm';
 
 interface MemberFormFieldsProps {
@@ -16,6 +17,7 @@ interface MemberFormFieldsProps {
 }
 
 export function MemberFormFields({ form, onSubmit }: MemberFormFieldsProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <FormTextField
@@ -46,7 +48,7 @@ export function MemberFormFields({ form, onSubmit }: MemberFormFieldsProps): Rea
                   onSubmitEditing={() =>
                     nextNutrient ? form.setFocus(targetFieldByNutrient[nextNutrient]) : onSubmit()
                   }
-                  className="grow basis-2/5"
+                  className={isLargeText ? 'basis-full' : 'grow basis-2/5'}
                 />
               );
             })}

@@ -9,6 +9,7 @@ import { Typography } from '../../components/Typography';
 import { useServices } from '../../contexts/ServicesContext';
 import { getDayKey, getDayStart, shiftDayKey } from '../../domain/days';
 import { useFormats } from '../../hooks/useFormats';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { ViewedDay } from './useViewedDay';
 
 export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactElement {
@@ -29,12 +30,19 @@ export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactEleme
         className="shrink"
       >
         <View className="flex-row items-center gap-1">
-          <Typography variant="secondary" color="foreground-muted" className="shrink">
+          <Typography
+            variant="secondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="foreground-muted"
+            className="shrink"
+          >
             {dateText}
           </Typography>
           <Icon glyph={ChevronDown} color="foreground-muted" size={15} />
         </View>
-        <Typography variant="title">{title}</Typography>
+        <Typography variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </Typography>
       </Touchable>
       {isPickerOpen && (
         <DateTimePicker

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DishArtwork } from '../../components/artwork/DishArtwork';
 import { Typography } from '../../components/Typography';
+
+/** In a shorter window, the large drawing pushes the main actions behind the tab bar. */
+const MIN_FULL_SIZE_HEIGHT = 720;
 
 interface NothingCookedProps {
   isToday: boolean;
@@ -11,11 +14,12 @@ interface NothingCookedProps {
 }
 
 export function NothingCooked({ isToday, isCompact }: NothingCookedProps): ReactElement {
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const message = isToday
     ? 'Nothing cooked today — add your first pot.'
     : 'Nothing cooked on this day.';
 
-  return isCompact ? (
+  return isCompact || isShortWindow ? (
     <View className="flex-row items-center gap-3 px-1">
       <DishArtwork kind="empty" size={56} />
       <Typography variant="itemTitle" className="max-w-52 shrink">
