@@ -1,7 +1,8 @@
 """Celery's broker: by default, two tables in the application's own database."""
 
 from celery import Celery
-from kombu import Queue
+from celery.beat import ScheduleEntry, Scheduler
+from kombu import Producer, Queue
 from sqlalchemy import NullPool, create_engine, func, select, text
 
 from degchi.config import Settings
@@ -25,6 +26,17 @@ def prepare_broker(app: Celery, settings: Settings) -> None:
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(PREPARATION_LOCK_NAME))))
         with app.connection_for_write() as broker:
             Queue(app.conf.task_default_queue, channel=broker.default_channel).declare()
+
+
+class ReconnectingScheduler(Scheduler):
+    """Publishes each task on a new connection, and keeps its schedule in memory.
+
+    Beat's own cached producer stays disconnected after one failed publish to the SQL broker.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, Producer(connection))
 
 
 async def delete_consumed_messages(context: JobContext) -> None:

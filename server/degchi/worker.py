@@ -24,6 +24,7 @@ def create_celery_app(settings: Settings, store_clients: StoreClients) -> Celery
     app.conf.update(
         broker_transport_options={} if settings.celery_broker_url else {"pool_pre_ping": True},
         broker_connection_max_retries=None,
+        beat_scheduler="degchi.broker:ReconnectingScheduler",
         # Remote control needs fanout exchanges, which the SQL broker lacks.
         worker_enable_remote_control=False,
     )

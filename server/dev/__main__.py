@@ -71,9 +71,9 @@ def run_worker() -> None:
 
 @cli.command("beat")
 def run_beat() -> None:
-    """Run Celery beat, with its schedule in memory."""
+    """Run Celery beat."""
     prepare_database_or_exit()
-    create_dev_celery_app().start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
+    create_dev_celery_app().start(["--quiet", "beat"])
 
 
 @cli.command("openapi")

@@ -13,6 +13,7 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from degchi.accounts.models import User
 from dev.openapi import OPENAPI_PATH
 
 DOCUMENT = json.loads(OPENAPI_PATH.read_text())
@@ -32,7 +33,7 @@ def test_the_committed_document_is_current(app):
 
 @pytest.mark.usefixtures("mail_catcher")
 @pytest.mark.parametrize(("path", "method"), OPERATIONS)
-def test_replies_match_the_schema(app, settings, create_user, path, method):
+def test_replies_match_the_schema(app, settings, database, create_user, path, method):
     settings.code_requests_per_email_per_hour = EXAMPLE_COUNT
     operation = schemathesis.openapi.from_asgi("/openapi.json", app)[path][method]
     cases = hypothesis.strategies.one_of(
@@ -49,6 +50,10 @@ def test_replies_match_the_schema(app, settings, create_user, path, method):
     @hypothesis.given(cases)
     def check_reply(case):
         # A new user each time, because one operation deletes the account.
-        case.call_and_validate(headers=create_user(has_plus=True).headers, checks=CHECKS)
+        user = create_user(has_plus=True)
+        # A generated epoch never matches, which would stop every push before its ops are read.
+        if isinstance(case.body, dict) and "epoch" in case.body:
+            case.body["epoch"] = str(database.get_one(User, user.id).sync_epoch)
+        case.call_and_validate(headers=user.headers, checks=CHECKS)
 
     check_reply()

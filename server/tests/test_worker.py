@@ -2,12 +2,15 @@ import gc
 
 import kombu.pools
 import pytest
-from sqlalchemy import func, select, text, update
+from celery.beat import Service
+from pydantic import SecretStr
+from sqlalchemy import func, make_url, select, text, update
 
 from degchi.auth.models import DeviceSession
 from degchi.broker import delete_consumed_messages, prepare_broker
 from degchi.jobs import run_job
 from degchi.worker import JOB_INTERVALS, create_celery_app
+from tests.outages import stop_database
 from tests.processes import run_python_process, wait_until
 
 
@@ -39,6 +42,19 @@ def test_a_real_worker_runs_a_queued_job(celery_app, settings, database):
         wait_until(lambda: database.scalar(session_count) == 0)
 
 
+def test_beat_publishes_again_after_a_database_outage(celery_app, database_url):
+    scheduler = Service(celery_app, scheduler_cls=celery_app.conf.beat_scheduler).get_scheduler()
+    entry = scheduler.schedule["recheck_entitlements()"]
+    scheduler.apply_entry(entry, scheduler.producer)
+    with stop_database(database_url):
+        scheduler.apply_entry(entry, scheduler.producer)
+    celery_app.control.purge()
+
+    scheduler.apply_entry(entry, scheduler.producer)
+
+    assert celery_app.control.purge() == 1
+
+
 def test_only_consumed_messages_are_deleted(celery_app, settings, database):
     celery_app.send_task("delete_expired_auth_rows")
     database.execute(text("UPDATE kombu_message SET visible = false"))
@@ -48,3 +64,14 @@ def test_only_consumed_messages_are_deleted(celery_app, settings, database):
     run_job(delete_consumed_messages, settings, {})
 
     assert database.scalars(text("SELECT visible FROM kombu_message")).all() == [True]
+
+
+def test_the_broker_keeps_the_password_and_options_of_the_database_url(settings):
+    settings.database_url = SecretStr(
+        "postgresql://degchi:p%40ss@db.example.com/degchi?sslmode=require"
+    )
+
+    broker = create_celery_app(settings, store_clients={}).connection_for_write()
+
+    url = make_url(broker.hostname)
+    assert (url.password, url.query) == ("p@ss", {"sslmode": "require"})

@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 
 import jwt
@@ -122,3 +123,14 @@ def test_signing_out_leaves_other_phones_signed_in(client, free_user, request_co
     post_sign_out(client, other_phone["refreshToken"])
 
     assert post_refresh(client, free_user.refresh_token).status_code == 200
+
+
+@pytest.mark.parametrize("token", ["", "a.b.c", "दाल", "\x00", "\ud800"])
+def test_a_malformed_refresh_token_is_refused(client, token):
+    response = client.post(
+        "/auth/refresh",
+        content=json.dumps({"refreshToken": token}),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.json()["code"] in ("invalid_token", "invalid_request")
