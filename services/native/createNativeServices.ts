@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { v4 as generateUuid } from 'uuid';
 
+import { bundledIngredientSource } from '../ingredientSource';
 import type { Services } from '../services';
 import { createNativeConnectivity } from './connectivity';
 import { startCrashReporter } from './crashReporter';
@@ -29,6 +30,7 @@ export function createNativeServices({ apiUrl, billing, sentryDsn }: NativeOptio
     fileSharing: nativeFileSharing,
     generateId: () => generateUuid(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    ingredientSource: bundledIngredientSource,
     keychain: nativeKeychain,
     keyValueStore: createAsyncStorage('degchi'),
     notifications: createNativeNotifications(crashReporter),
