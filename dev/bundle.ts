@@ -11,9 +11,14 @@ const OUTPUT_DIRECTORY = 'dist/bundles';
 const hermescDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const hermescPath = `node_modules/hermes-compiler/hermesc/${hermescDirectory}/hermesc`;
 
+interface IndexMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function listDevelopmentSources(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sources
+  const { sections }: IndexMap = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative(process.cwd(), source))
     .filter(source => /^(dev|test)\/|\.test\.tsx?$/.test(source));
 }
@@ -29,7 +34,11 @@ function buildBundle(platform: string): void {
 
   // The same options as the Gradle and Xcode release builds.
   const bundleOptions = ['--entry-file=index.js', '--dev=false', '--minify=false'];
-  const outputOptions = [`--bundle-output=${bundlePath}`, `--sourcemap-output=${sourceMapPath}`];
+  const outputOptions = [
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
+  ];
   execFileSync(
     'react-native',
     ['bundle', `--platform=${platform}`, ...bundleOptions, ...outputOptions],

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { colors } from '../theme/tokens.json';
 
@@ -12,14 +12,16 @@ const androidDensities = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 }
 const logoShapes = fs.readFileSync(LOGO_PATH, 'utf8').replace(/<\/?svg[^>]*>/g, '');
 
 /** Draws the logo, tilted as on Welcome, at `logoScale` of the icon's width. */
-function drawIcon(size: number, logoScale: number, cornerRadius?: number): sharp.Sharp {
+function drawIcon(size: number, logoScale: number, cornerRadius?: number): Sharp {
   const background =
     cornerRadius === undefined
       ? ''
       : `<rect width="100" height="100" rx="${cornerRadius}" fill="${colors.light['primary-muted']}"/>`;
   const transform = `translate(50 50) rotate(-25) scale(${logoScale}) translate(-50 -50)`;
   const content = `${background}<g transform="${transform}">${logoShapes}</g>`;
-  return sharp(Buffer.from(`<svg viewBox="0 0 100 100" width="${size}" height="${size}">${content}</svg>`));
+  return sharp(
+    Buffer.from(`<svg viewBox="0 0 100 100" width="${size}" height="${size}">${content}</svg>`),
+  );
 }
 
 async function generateAppIcons(): Promise<void> {
@@ -35,7 +37,9 @@ async function generateAppIcons(): Promise<void> {
   );
   for (const { filename, size, scale } of iconSet.images) {
     // The App Store refuses an icon with an alpha channel.
-    await drawIcon(parseFloat(size) * parseFloat(scale), 0.86, 0).removeAlpha().toFile(`${IOS_ICON_SET}/${filename}`);
+    await drawIcon(parseFloat(size) * parseFloat(scale), 0.86, 0)
+      .removeAlpha()
+      .toFile(`${IOS_ICON_SET}/${filename}`);
   }
 }
 

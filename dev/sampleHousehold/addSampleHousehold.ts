@@ -1,16 +1,20 @@
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import { createBatch, setBatchStatus } from '../../db/batches';
+import { createBatch, type NewBatch, setBatchStatus } from '../../db/batches';
 import { createMember } from '../../db/members';
 import { logMeal } from '../../db/servings';
 import type { LedgerStore } from '../../db/store';
 import { DEFAULT_KATORI_ML } from '../../domain/entities/settings';
-import { buildSampleLines } from './buildSampleLines';
+import { createBatchIngredient } from '../../domain/lines/batchIngredient';
+import { bundledIngredientSource } from '../../services/ingredientSource';
 import { type DishName, recipes } from './recipes';
 
 const PAST_DAY_COUNT = 20;
 const COOKING_TIME_MS = 35 * 60_000;
+
+const measures = { region: 'IN', katoriMl: DEFAULT_KATORI_ML };
+const catalogIndex = bundledIngredientSource.createIndex([]);
 
 const members = [
   { name: 'Asha', kcalTarget: 1800, proteinG: 60, carbsG: 230, fatG: 55 },
@@ -61,29 +65,29 @@ function listMeals(daysAgo: number): SampleMeal[] {
   ];
 }
 
+function buildBatch(store: LedgerStore, dishName: DishName, cookedAt: number): NewBatch {
+  const { portionUnit, yieldKatori, lines: recipeLines } = recipes[dishName];
+  const entries = recipeLines.map(([catalogId, quantity, unit]) => ({
+    id: store.generateId(),
+    ingredient: catalogIndex.getCatalogOption(catalogId).ingredient,
+    quantity,
+    unit,
+  }));
+  const lines = entries.map(entry => createBatchIngredient(entry, measures));
+  const { katoriMl } = measures;
+  return {
+    fields: { dishName, cookedAt, yieldKatori, portionUnit, katoriMl, note: null, lines },
+    ingredients: entries.map(entry => entry.ingredient),
+  };
+}
+
 async function addMeal(store: LedgerStore, memberIds: string[], meal: SampleMeal): Promise<void> {
   const { daysAgo, time, dishName } = meal;
-  const {
-    portionUnit,
-    yieldKatori,
-    portions: usualPortions,
-    lines: recipeLines,
-  } = recipes[dishName];
+  const { yieldKatori, portions: usualPortions } = recipes[dishName];
   const mealTime = set(subDays(store.getNow(), daysAgo), { ...time, seconds: 0, milliseconds: 0 });
   // Today's meals are never in the future, at whatever hour the sample is loaded.
   const servedAt = Math.min(mealTime.getTime(), store.getNow());
-  const cookedAt = servedAt - COOKING_TIME_MS;
-  const { lines, ingredients } = buildSampleLines(recipeLines, store.generateId);
-  const fields = {
-    dishName,
-    cookedAt,
-    yieldKatori,
-    portionUnit,
-    katoriMl: DEFAULT_KATORI_ML,
-    note: null,
-    lines,
-  };
-  const batchId = await createBatch(store, { fields, ingredients });
+  const batchId = await createBatch(store, buildBatch(store, dishName, servedAt - COOKING_TIME_MS));
 
   const portions = memberIds
     .map((memberId, index) => ({
