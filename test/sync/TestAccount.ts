@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import axios from 'axios';
 
 import { entityNames } from '../../domain/entities/entity';
@@ -5,6 +7,9 @@ import { createSyncApi } from '../../services/sync/syncApi';
 import { parsePulledRow } from '../../services/sync/wireFormat';
 
 export const API_URL = process.env.TEST_API_URL;
+
+// On a slow machine, the server can close an idle connection just as a test reuses it.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export const sortById = rows => [...rows].sort((first, second) => (first.id < second.id ? -1 : 1));
 

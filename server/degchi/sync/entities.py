@@ -1,6 +1,7 @@
 """Maps each synced entity to its table and row schema. Push, pull and export are driven by it."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from enum import StrEnum
 from typing import Any
 
@@ -11,6 +12,8 @@ from degchi.sync import models, rows
 
 # ECMAScript's date format, which is the only one that every JavaScript engine must parse.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+# A zone name would be looked up for each value.
+UTC_OFFSET = timedelta(0)
 
 
 class EntityName(StrEnum):
@@ -24,7 +27,7 @@ class EntityName(StrEnum):
 
 def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     if isinstance(column.type, DateTime):
-        return func.to_char(func.timezone("UTC", column), TIMESTAMP_FORMAT)
+        return func.to_char(func.timezone(UTC_OFFSET, column), TIMESTAMP_FORMAT)
     return column
 
 

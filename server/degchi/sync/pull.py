@@ -3,8 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, Text, bindparam, cast, func, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import BigInteger, Select, Text, bindparam, cast, func, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.accounts.models import User
@@ -27,15 +26,18 @@ LATEST_VERSIONS_QUERY = select(
 def _build_page_query(entity: Entity) -> Select[str, int, int]:
     model = entity.model
     since = bindparam("since", type_=BigInteger)
+    # With a constant limit and an underestimated row count, PostgreSQL sorts all of the user's rows
+    # for each page. A limit that the planner cannot see makes it read the index in order.
+    page_size = select(literal(PAGE_SIZE)).scalar_subquery()
     page = (
         select(model.version, *entity.build_json_columns())
         .where(model.user_id == bindparam("user_id"), model.version > since)
         .order_by(model.version)
-        .limit(PAGE_SIZE)
+        .limit(page_size)
         .subquery()
     )
     row = select(*(page.c[key] for key in entity.columns_by_json_key)).correlate(page).lateral()
-    rows_json = func.json_agg(aggregate_order_by(row.table_valued(), page.c.version))
+    rows_json = func.json_agg(row.table_valued())
     return select(
         func.coalesce(cast(rows_json, Text), "[]"),
         func.coalesce(func.max(page.c.version), since),
@@ -44,7 +46,7 @@ def _build_page_query(entity: Entity) -> Select[str, int, int]:
 
 
 async def read_page_json(session: AsyncSession, user: User, name: EntityName, since: int) -> str:
-    """Return a `PullResponse` as JSON. PostgreSQL serializes the rows, at half the cost."""
+    """Return a `PullResponse` as JSON. PostgreSQL serializes the rows, which is faster."""
     query = _build_page_query(ENTITIES[name])
     result = await session.execute(query, {"user_id": user.id, "since": since})
     rows_json, cursor, row_count = result.one()
