@@ -1,9 +1,8 @@
-import { and, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { RowSet } from '../domain/entities/entity';
-import type { SyncedRow } from '../domain/entities/fields';
 import { normalizeText } from '../domain/text';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { batches, entityTables, servings, tableEntityNames } from './schema';
@@ -19,25 +18,30 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize = ROWS_PER_STATEM
   );
 }
 
-/** Columns with a default are the device's own, and an upsert keeps their values. */
-function buildConflictUpdate(table: SQLiteTable): Record<string, SQL> {
-  return Object.fromEntries(
-    Object.entries(getTableColumns(table))
-      .filter(([, column]) => !column.primary && !column.hasDefault)
-      .map(([field]) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
-  );
-}
-
+/**
+ * Columns with a default are the device's own, and keep their values. The statement is written in
+ * SQL because drizzle's insert builder spends longer on a page of pulled rows than SQLite does.
+ */
 async function upsertRows(
   transaction: Database,
   table: SQLiteTable,
-  rows: SyncedRow[],
+  rows: Record<string, unknown>[],
 ): Promise<void> {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.hasDefault);
+  const names = columns.map(([field]) => sql.identifier(toSnakeCase(field)));
+  const assignments = columns
+    .filter(([, column]) => !column.primary)
+    .map(([field]) => sql.identifier(toSnakeCase(field)))
+    .map(name => sql`${name} = excluded.${name}`);
+  const encodeRow = (row: Record<string, unknown>): unknown[] =>
+    columns.map(([field, column]) => column.mapToDriverValue(row[field]));
+
   for (const chunk of splitIntoChunks(rows)) {
-    await transaction
-      .insert(table)
-      .values(chunk)
-      .onConflictDoUpdate({ target: sql`id`, set: buildConflictUpdate(table) });
+    const values = chunk.map(row => sql`${encodeRow(row)}`);
+    await transaction.run(sql`
+      insert into ${table} ${names} values ${sql.join(values, sql`, `)}
+      on conflict (id) do update set ${sql.join(assignments, sql`, `)}
+    `);
   }
 }
 
