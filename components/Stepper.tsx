@@ -53,6 +53,7 @@ interface StepperProps {
   suffix?: string;
   placeholder?: string;
   inputRef?: Ref<InputHandle>;
+  inputMode?: 'numeric' | 'decimal';
 }
 
 export function Stepper({
@@ -66,6 +67,7 @@ export function Stepper({
   suffix,
   placeholder,
   inputRef,
+  inputMode = Number.isInteger(step) ? 'numeric' : 'decimal',
 }: StepperProps): ReactElement {
   const { locale } = useSettings();
   const { formatInputNumber } = useFormats();
@@ -106,7 +108,7 @@ export function Stepper({
           variant={variant}
           value={text}
           isMuted={value === 0}
-          inputMode={Number.isInteger(step) ? 'numeric' : 'decimal'}
+          inputMode={inputMode}
           returnKeyType="done"
           selectTextOnFocus
           maxLength={MAX_CHARACTER_COUNT}

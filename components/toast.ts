@@ -20,3 +20,7 @@ export function showToast({ message, tone = 'success', action }: ToastOptions): 
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: 'Undo', onPress: onUndo } });
+}

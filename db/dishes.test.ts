@@ -1,25 +1,14 @@
 import { addBatch } from '../test/ledger/factories';
-import { createLedgerServices, createTestStore, TEST_NOW } from '../test/ledger/testStore';
+import { getQueryPlan } from '../test/ledger/getQueryPlan';
+import { createTestStore, TEST_NOW } from '../test/ledger/testStore';
 import { deleteBatch } from './batches';
 import { listDishKeys, listLatestBatches } from './dishes';
 import { listIngredientsByLastUse } from './ingredients';
-import { openLedgerStore, type Database } from './store';
 
 const HOUR_MS = 3_600_000;
 
 function getTimeBefore(hourCount: number) {
   return TEST_NOW - hourCount * HOUR_MS;
-}
-
-async function getQueryPlan(runQuery: (database: Database) => Promise<unknown>) {
-  const services = await createLedgerServices();
-  const store = await openLedgerStore(services);
-  const executor = await services.openSqlExecutor();
-  const execute = jest.spyOn(executor, 'execute');
-  await runQuery(store.database);
-  const [sql, params] = execute.mock.calls[0];
-  const rows = await executor.execute(`EXPLAIN QUERY PLAN ${sql}`, params);
-  return rows.map(row => String(row.at(-1)));
 }
 
 test('lists each dish once, most recently cooked first', async () => {

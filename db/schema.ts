@@ -62,7 +62,8 @@ export const batches = sqliteTable(
   },
   table => [
     index('batches_by_time').on(table.cookedAt),
-    index('batches_by_remainder').on(table.batchType, table.status, table.remainingKatoris),
+    // With `batchType` first, SQLite would prefer this index for time ranges, and read all of it.
+    index('batches_by_remainder').on(table.status, table.batchType, table.remainingKatoris),
     index('batches_by_dish').on(table.dishKey, table.batchType, table.cookedAt),
   ],
 );

@@ -1,13 +1,17 @@
-import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
 
 import type { TimeRange } from '../domain/days';
 import type { ServingWithDish } from '../domain/entities/serving';
+import { isCookedBatch } from './batchQueries';
 import { isInTimeRange } from './conditions';
 import { batches, servings } from './schema';
 import type { Database } from './store';
 
 /** A join on this leaves out servings whose batch is deleted or has not arrived. */
 export const isBatchOfServing = and(eq(batches.id, servings.batchId), isNull(batches.deletedAt));
+
+/** Reaches past batches of a dish that were discarded, or served only to visitors. */
+const RECENT_DISH_BATCH_COUNT = 6;
 
 /** Lists in time order. */
 export function listServingsWhere(
@@ -41,4 +45,18 @@ export async function findServing(
 ): Promise<ServingWithDish | null> {
   const [serving] = await listServingsWhere(database, eq(servings.id, servingId));
   return serving ?? null;
+}
+
+/** Lists the servings of the dish's latest batches, however long ago those were cooked. */
+export function listRecentDishServings(
+  database: Database,
+  dishKey: string,
+): Promise<ServingWithDish[]> {
+  const recentBatchIds = database
+    .select({ id: batches.id })
+    .from(batches)
+    .where(and(eq(batches.dishKey, dishKey), isCookedBatch))
+    .orderBy(desc(batches.cookedAt))
+    .limit(RECENT_DISH_BATCH_COUNT);
+  return listServingsWhere(database, inArray(servings.batchId, recentBatchIds));
 }

@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
+import { groupBy, sumBy } from '../domain/collections';
 import type { Batch, StoredBatch } from '../domain/entities/batch';
 import type { Serving } from '../domain/entities/serving';
 import {
@@ -13,8 +14,9 @@ import {
 import { getPortionNutrients, scaleNutrients } from '../domain/nutrition';
 import { createRow, markDeleted, markRestored, reviseRow } from '../domain/rowVersions';
 import { requireBatch } from './batchQueries';
-import { servings } from './schema';
-import { findServing } from './servingQueries';
+import { batches, servings } from './schema';
+import { findServing, listServingsWhere } from './servingQueries';
+import { resizeStandaloneBatch } from './standaloneFoods';
 import type { LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
 
@@ -72,16 +74,31 @@ export async function logMeal(store: LedgerStore, meal: Meal): Promise<string[]>
   return writtenRows.serving.map(serving => serving.id);
 }
 
+/** Checks an edit against the serving's batch, and returns the batch if it has to change. */
+function applyServingEdit(
+  batch: StoredBatch,
+  serving: Serving,
+  edit: ServingEdit,
+  now: number,
+): Batch[] {
+  if (batch.batchType === 'standalone') {
+    assertNotAfterToday(edit.servedAt, now);
+    const cookedAt = Math.min(batch.cookedAt, edit.servedAt);
+    return [resizeStandaloneBatch({ ...batch, cookedAt }, edit.katoris - serving.katoris, now)];
+  }
+  assertEnoughRemains(batch, edit.katoris, serving.katoris);
+  return edit.servedAt === serving.servedAt ? [] : applyServingTime(batch, edit, now);
+}
+
 /** Scales the serving's own nutrients, which an edit of its batch may have left as they were. */
 export async function updateServing(store: LedgerStore, edit: ServingEdit): Promise<void> {
   const { servingId, memberId, katoris, servedAt } = edit;
   await writeLedger(store, async (transaction, now) => {
     const serving = requireRow(await findServing(transaction, servingId));
     const batch = await requireBatch(transaction, serving.batchId);
-    assertEnoughRemains(batch, katoris, serving.katoris);
     const nutrients = scaleNutrients(serving, katoris / serving.katoris);
     return {
-      batch: servedAt === serving.servedAt ? [] : applyServingTime(batch, edit, now),
+      batch: applyServingEdit(batch, serving, edit, now),
       serving: [reviseRow(serving, { memberId, katoris, servedAt, ...nutrients }, now)],
     };
   });
@@ -89,9 +106,15 @@ export async function updateServing(store: LedgerStore, edit: ServingEdit): Prom
 
 export async function deleteServings(store: LedgerStore, servingIds: string[]): Promise<void> {
   await writeLedger(store, async (transaction, now) => {
-    const isMatch = and(inArray(servings.id, servingIds), isNull(servings.deletedAt));
-    const rows = await transaction.select().from(servings).where(isMatch);
-    return { serving: rows.map(serving => markDeleted(serving, now)) };
+    const rows = await listServingsWhere(transaction, inArray(servings.id, servingIds));
+    const standaloneRows = rows.filter(serving => serving.batchType === 'standalone');
+    const resizedBatches: Batch[] = [];
+    for (const [batchId, batchRows] of groupBy(standaloneRows, serving => serving.batchId)) {
+      const batch = await requireBatch(transaction, batchId);
+      const removedKatoris = sumBy(batchRows, serving => serving.katoris);
+      resizedBatches.push(resizeStandaloneBatch(batch, -removedKatoris, now));
+    }
+    return { batch: resizedBatches, serving: rows.map(serving => markDeleted(serving, now)) };
   });
 }
 
@@ -103,7 +126,20 @@ export async function restoreServing(store: LedgerStore, servingId: string): Pro
     if (!serving) {
       return {};
     }
+    const restoredServings = [markRestored(serving, now)];
+    // A standalone batch is deleted with its last serving, so this includes deleted batches.
+    const batch = await transaction
+      .select()
+      .from(batches)
+      .where(eq(batches.id, serving.batchId))
+      .get();
+    if (batch?.batchType === 'standalone') {
+      return {
+        batch: [resizeStandaloneBatch(batch, serving.katoris, now)],
+        serving: restoredServings,
+      };
+    }
     assertEnoughRemains(await requireBatch(transaction, serving.batchId), serving.katoris);
-    return { serving: [markRestored(serving, now)] };
+    return { serving: restoredServings };
   });
 }

@@ -1,6 +1,6 @@
 import type { PortionUnit } from './entities/batch';
 import type { Member } from './entities/member';
-import type { Formats } from './formats';
+import { type Formats, pluralizeNoun } from './formats';
 import type { NutrientName } from './nutrition';
 
 export const nutrientLabels: Record<NutrientName, string> = {
@@ -35,4 +35,11 @@ export function getMemberLabel(member: Member | null | undefined): string {
 
 export function describeServedPortions(count: number, unit: PortionUnit, formats: Formats): string {
   return `${formats.formatPortions(count, unit)} already served`;
+}
+
+/** "Log 6 servings", or "Log serving" while there are none. */
+export function formatLogLabel(servingCount: number): string {
+  return servingCount === 0
+    ? 'Log serving'
+    : `Log ${servingCount} ${pluralizeNoun(servingCount, 'serving')}`;
 }

@@ -12,6 +12,7 @@ export type RuleViolation =
   | { code: 'cookedAfterServed'; firstServedAt: number }
   | { code: 'futureDate' }
   | { code: 'noLines' }
+  | { code: 'amountTooLarge' }
   | { code: 'rowNotFound' };
 
 /** A write that the ledger's rules refuse. Nothing was saved. */

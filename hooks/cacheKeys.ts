@@ -28,5 +28,7 @@ export const cacheKeys = {
   batch: (batchId: string) => ['ledger', 'batch', batchId],
   servings: (range: TimeRange) => ['ledger', 'servings', range],
   batchServings: (batchId: string) => ['ledger', 'batchServings', batchId],
+  servableBatches: ['ledger', 'servableBatches'],
+  recentFoods: ['ledger', 'recentFoods'],
   serving: (servingId: string) => ['ledger', 'serving', servingId],
 } as const;

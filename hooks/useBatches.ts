@@ -1,17 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  createBatch,
-  deleteBatch,
-  restoreBatch,
-  setBatchStatus,
-  updateBatch,
-  type BatchEdit,
-  type NewBatch,
-} from '../db/batches';
+import { createBatch, updateBatch, type BatchEdit, type NewBatch } from '../db/batches';
 import { findBatch, listCookedBatches, listOpenBatches } from '../db/batchQueries';
 import { getDayRange, type DayKey } from '../domain/days';
-import type { BatchStatus, StoredBatch } from '../domain/entities/batch';
+import type { StoredBatch } from '../domain/entities/batch';
 import { cacheKeys } from './cacheKeys';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
 import { useLedgerQuery } from './useLedgerQuery';
@@ -37,16 +29,4 @@ export function useCreateBatch(): LedgerMutation<NewBatch, string> {
 
 export function useUpdateBatch(): LedgerMutation<BatchEdit> {
   return useLedgerMutation(updateBatch);
-}
-
-export function useSetBatchStatus(): LedgerMutation<{ batchId: string; status: BatchStatus }> {
-  return useLedgerMutation(setBatchStatus);
-}
-
-export function useDeleteBatch(): LedgerMutation<string> {
-  return useLedgerMutation(deleteBatch);
-}
-
-export function useRestoreBatch(): LedgerMutation<string> {
-  return useLedgerMutation(restoreBatch);
 }

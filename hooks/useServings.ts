@@ -1,6 +1,14 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { findServing, listBatchServings, listServings } from '../db/servingQueries';
+import { showToast, showUndoToast } from '../components/toast';
+import { useLedgerStore } from '../contexts/LedgerContext';
+import { findBatch, listOpenBatches } from '../db/batchQueries';
+import {
+  findServing,
+  listBatchServings,
+  listRecentDishServings,
+  listServings,
+} from '../db/servingQueries';
 import {
   deleteServings,
   logMeal,
@@ -9,14 +17,24 @@ import {
   type Meal,
   type ServingEdit,
 } from '../db/servings';
-import { getDayRange, type DayKey } from '../domain/days';
+import { getDayKey, getDayRange, type DayKey } from '../domain/days';
+import type { StoredBatch } from '../domain/entities/batch';
 import type { ServingWithDish } from '../domain/entities/serving';
+import { pluralizeNoun } from '../domain/formats';
 import { cacheKeys } from './cacheKeys';
+import { useFormats } from './useFormats';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
 import { useLedgerQuery } from './useLedgerQuery';
+import { useTodayKey } from './useTodayKey';
 
-export function useServing(servingId: string): UseQueryResult<ServingWithDish | null> {
-  return useLedgerQuery(cacheKeys.serving(servingId), database => findServing(database, servingId));
+export function useServingWithBatch(
+  servingId: string,
+): UseQueryResult<{ serving: ServingWithDish; batch: StoredBatch } | null> {
+  return useLedgerQuery(cacheKeys.serving(servingId), async database => {
+    const serving = await findServing(database, servingId);
+    const batch = serving && (await findBatch(database, serving.batchId));
+    return serving && batch && { serving, batch };
+  });
 }
 
 export function useDayServings(dayKey: DayKey): UseQueryResult<ServingWithDish[]> {
@@ -30,18 +48,53 @@ export function useBatchServings(batchId: string): UseQueryResult<ServingWithDis
   );
 }
 
+export interface ServableBatch extends StoredBatch {
+  recentDishServings: ServingWithDish[];
+}
+
+/** Loads the open batches with their dishes' history, so choosing one fills the form at once. */
+export function useServableBatches(): UseQueryResult<ServableBatch[]> {
+  const { database } = useLedgerStore();
+  return useQuery({
+    queryKey: cacheKeys.servableBatches,
+    queryFn: async () =>
+      Promise.all(
+        (await listOpenBatches(database)).map(async batch => ({
+          ...batch,
+          recentDishServings: await listRecentDishServings(database, batch.dishKey),
+        })),
+      ),
+    // The form starts from its first result, which must not be a previous visit's.
+    gcTime: 0,
+  });
+}
+
+/** Returns a function that confirms new servings with a toast whose Undo deletes them all. */
+export function useLoggedToast(): (servingIds: string[], meal: { servedAt: number }) => void {
+  const formats = useFormats();
+  const todayKey = useTodayKey();
+  const { mutate: undoServings } = useLedgerMutation(deleteServings);
+  return (servingIds, { servedAt }) => {
+    const dayKey = getDayKey(servedAt);
+    const daySuffix = dayKey === todayKey ? '' : ` for ${formats.formatShortDate(dayKey)}`;
+    const servingCount = `${servingIds.length} ${pluralizeNoun(servingIds.length, 'serving')}`;
+    showUndoToast(`Logged ${servingCount}${daySuffix}`, () => undoServings(servingIds));
+  };
+}
+
 export function useLogMeal(): LedgerMutation<Meal, string[]> {
-  return useLedgerMutation(logMeal);
+  return useLedgerMutation(logMeal, useLoggedToast());
 }
 
 export function useUpdateServing(): LedgerMutation<ServingEdit> {
-  return useLedgerMutation(updateServing);
+  return useLedgerMutation(updateServing, () => showToast({ message: 'Serving updated' }));
 }
 
-export function useDeleteServings(): LedgerMutation<string[]> {
-  return useLedgerMutation(deleteServings);
-}
-
-export function useRestoreServing(): LedgerMutation<string> {
-  return useLedgerMutation(restoreServing);
+/** Confirms with a toast that offers Undo. */
+export function useDeleteServing(): LedgerMutation<string> {
+  const { mutate: undoDelete } = useLedgerMutation(restoreServing);
+  return useLedgerMutation(
+    (store, servingId) => deleteServings(store, [servingId]),
+    (_result, servingId) => showUndoToast('Serving deleted', () => undoDelete(servingId)),
+  );
 }

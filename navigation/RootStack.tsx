@@ -9,15 +9,20 @@ import { SignInCodeScreen } from '../screens/account/SignInCodeScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
-import { ExportScreen } from '../screens/export/ExportScreen';
-import { ReminderEditorScreen } from '../screens/reminders/ReminderEditorScreen';
-import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { BatchDetailScreen } from '../screens/batchDetail/BatchDetailScreen';
 import { BatchEditorScreen } from '../screens/batchEditor/BatchEditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { IngredientEditorScreen } from '../screens/ingredients/IngredientEditorScreen';
 import { IngredientSearchScreen } from '../screens/ingredients/IngredientSearchScreen';
 import { OwnIngredientsScreen } from '../screens/ingredients/OwnIngredientsScreen';
+import { LogServingScreen } from '../screens/logServing/LogServingScreen';
+import { ReminderEditorScreen } from '../screens/reminders/ReminderEditorScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { ServingDetailScreen } from '../screens/servingDetail/ServingDetailScreen';
 import { MemberEditorScreen } from '../screens/settings/MemberEditorScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
+import { ChangeFoodScreen } from '../screens/standaloneFood/ChangeFoodScreen';
+import { StandaloneFoodScreen } from '../screens/standaloneFood/StandaloneFoodScreen';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
@@ -46,6 +51,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Tabs" component={MainTabs} />
           {isSignedIn && <Stack.Screen name="Backup" component={BackupScreen} />}
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
+          <Stack.Screen name="ServingDetail" component={ServingDetailScreen} />
+          <Stack.Screen name="StandaloneFood" component={StandaloneFoodScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Ingredients" component={OwnIngredientsScreen} />
@@ -56,6 +64,8 @@ export function RootStack(): ReactElement {
             screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           >
             <Stack.Screen name="BatchEditor" component={BatchEditorScreen} />
+            <Stack.Screen name="LogServing" component={LogServingScreen} />
+            <Stack.Screen name="ChangeFood" component={ChangeFoodScreen} />
             <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
             <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
           </Stack.Group>

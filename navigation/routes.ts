@@ -29,8 +29,12 @@ export type StackRoutes = {
         dayKey?: DayKey;
       } & PickerResult)
     | undefined;
-  BatchDetail: { batchId: string };
-  LogServing: { batchId?: string; dayKey?: DayKey } | undefined;
+  BatchDetail: { batchId: string; dayKey?: DayKey };
+  /** `memberId` is the member who gets a portion of a dish that has no history. */
+  LogServing: { batchId?: string; dayKey?: DayKey; memberId?: string } | undefined;
+  /** With `isPartOfMeal`, saving returns to the unsaved Log serving form instead of Today. */
+  StandaloneFood: { dayKey?: DayKey; memberId?: string; isPartOfMeal?: boolean } | undefined;
+  ChangeFood: { servingId: string };
   ServingDetail: { servingId: string };
   MemberEditor: { memberId?: string } | undefined;
   Ingredients: undefined;

@@ -20,7 +20,7 @@ CREATE TABLE `batches` (
 );
 --> statement-breakpoint
 CREATE INDEX `batches_by_time` ON `batches` (`cooked_at`);--> statement-breakpoint
-CREATE INDEX `batches_by_remainder` ON `batches` (`batch_type`,`status`,`remaining_katoris`);--> statement-breakpoint
+CREATE INDEX `batches_by_remainder` ON `batches` (`status`,`batch_type`,`remaining_katoris`);--> statement-breakpoint
 CREATE INDEX `batches_by_dish` ON `batches` (`dish_key`,`batch_type`,`cooked_at`);--> statement-breakpoint
 CREATE TABLE `ingredients` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -2,38 +2,29 @@ import type { ReactElement } from 'react';
 
 import { DividedList } from '../../components/DividedList';
 import { Section } from '../../components/Section';
-import { showToast } from '../../components/toast';
 import type { DayKey } from '../../domain/days';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getBatchStatus } from '../../domain/portions';
-import { useSetBatchStatus } from '../../hooks/useBatches';
+import { useCloseBatch } from '../../hooks/useBatchActions';
 import { KitchenBatchRow } from './KitchenBatchRow';
-import type { ClosedStatus } from './StaleBatchActions';
 
 interface BatchSectionProps {
   batches: StoredBatch[];
   dayKey: DayKey;
   todayKey: DayKey;
+  memberId?: string;
 }
 
 export function BatchSection({
   batches,
   dayKey,
   todayKey,
+  memberId,
 }: BatchSectionProps): ReactElement | null {
-  const { mutate: setBatchStatus } = useSetBatchStatus();
+  const closeBatch = useCloseBatch();
   const openBatches = batches.filter(batch => getBatchStatus(batch) === 'open');
   const closedBatches = batches.filter(batch => getBatchStatus(batch) !== 'open');
 
-  function closeBatch({ id: batchId, dishName }: StoredBatch, status: ClosedStatus): void {
-    const action = { label: 'Undo', onPress: () => setBatchStatus({ batchId, status: 'open' }) };
-    setBatchStatus(
-      { batchId, status },
-      { onSuccess: () => showToast({ message: `${dishName} marked ${status}`, action }) },
-    );
-  }
-
-  // The section stays mounted when empty, so that closing the last batch still shows its toast.
   if (batches.length === 0) {
     return null;
   }
@@ -46,6 +37,7 @@ export function BatchSection({
             batch={batch}
             dayKey={dayKey}
             todayKey={todayKey}
+            memberId={memberId}
             onClose={status => closeBatch(batch, status)}
           />
         ))}

@@ -12,9 +12,11 @@ import { TemplateChips } from './TemplateChips';
 interface DayContentProps {
   overview: DayOverview;
   todayKey: DayKey;
+  /** The member whose card is in view. */
+  memberId?: string;
 }
 
-export function DayContent({ overview, todayKey }: DayContentProps): ReactElement {
+export function DayContent({ overview, todayKey, memberId }: DayContentProps): ReactElement {
   const { dayKey, cookedBatches, olderOpenBatches, servings } = overview;
   const isToday = dayKey === todayKey;
   const batches = [...cookedBatches, ...olderOpenBatches];
@@ -23,9 +25,9 @@ export function DayContent({ overview, todayKey }: DayContentProps): ReactElemen
   return (
     <>
       {cookedBatches.length === 0 && <NothingCooked isToday={isToday} isCompact={hasEntries} />}
-      <MainActions dayKey={dayKey} />
+      <MainActions dayKey={dayKey} memberId={memberId} />
       {!hasEntries && <TemplateChips dayKey={dayKey} />}
-      <BatchSection batches={batches} dayKey={dayKey} todayKey={todayKey} />
+      <BatchSection batches={batches} dayKey={dayKey} todayKey={todayKey} memberId={memberId} />
       {hasEntries && <ServingSection servings={servings} isToday={isToday} />}
       <MedicalNotice />
     </>

@@ -25,6 +25,7 @@ interface KitchenBatchRowProps {
   batch: StoredBatch;
   dayKey: DayKey;
   todayKey: DayKey;
+  memberId?: string;
   onClose: (status: ClosedStatus) => void;
 }
 
@@ -32,6 +33,7 @@ export function KitchenBatchRow({
   batch,
   dayKey,
   todayKey,
+  memberId,
   onClose,
 }: KitchenBatchRowProps): ReactElement {
   const navigation = useNavigation();
@@ -50,7 +52,7 @@ export function KitchenBatchRow({
       <View className="flex-row items-center gap-2">
         <Touchable
           label={[batch.dishName, ageText, ...details, statusText].filter(Boolean).join(', ')}
-          onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
+          onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id, dayKey })}
           className="flex-1 flex-row items-center gap-3 py-3"
         >
           <DishArtwork kind={getDishKind(batch)} size={54} />
@@ -81,7 +83,9 @@ export function KitchenBatchRow({
             accessibilityLabel={`Serve ${batch.dishName}`}
             variant="tonal"
             size="small"
-            onPress={() => navigation.navigate('LogServing', { batchId: batch.id, dayKey })}
+            onPress={() =>
+              navigation.navigate('LogServing', { batchId: batch.id, dayKey, memberId })
+            }
           />
         )}
       </View>

@@ -7,7 +7,12 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import type { DayKey } from '../../domain/days';
 
-export function MainActions({ dayKey }: { dayKey: DayKey }): ReactElement {
+interface MainActionsProps {
+  dayKey: DayKey;
+  memberId?: string;
+}
+
+export function MainActions({ dayKey, memberId }: MainActionsProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="flex-row flex-wrap gap-2.5">
@@ -21,7 +26,7 @@ export function MainActions({ dayKey }: { dayKey: DayKey }): ReactElement {
         label="Log serving"
         icon={Soup}
         variant="secondary"
-        onPress={() => navigation.navigate('LogServing', { dayKey })}
+        onPress={() => navigation.navigate('LogServing', { dayKey, memberId })}
         className="grow"
       />
     </View>

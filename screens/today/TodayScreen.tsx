@@ -49,7 +49,11 @@ export function TodayScreen(routeProps: TabRouteProps<'Today'>): ReactElement {
               isToday={overview.dayKey === viewedDay.todayKey}
               pager={pager}
             />
-            <DayContent overview={overview} todayKey={viewedDay.todayKey} />
+            <DayContent
+              memberId={members[pager.selectedIndex]?.id}
+              overview={overview}
+              todayKey={viewedDay.todayKey}
+            />
           </>
         )}
       </QueryContent>

@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DishArtwork } from '../../components/artwork/DishArtwork';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { getDayKey } from '../../domain/days';
+import { getDishKind } from '../../domain/dishKind';
+import {
+  hasInvalidCount,
+  isOverRemainder,
+  type MealDish,
+  sumDishKatoris,
+} from '../../domain/mealDraft';
+import { useFormats } from '../../hooks/useFormats';
+import { useTodayKey } from '../../hooks/useTodayKey';
+
+interface BatchTileProps {
+  dish: MealDish;
+  width: number;
+  isFocused: boolean;
+  onPress: () => void;
+}
+
+export function BatchTile({ dish, width, isFocused, onPress }: BatchTileProps): ReactElement {
+  const { formatDecimal, formatPortions, formatShortDate } = useFormats();
+  const { batch } = dish;
+  const katoris = sumDishKatoris(dish);
+  const hasError = isOverRemainder(dish) || hasInvalidCount(dish);
+  const cookedDayKey = getDayKey(batch.cookedAt);
+  // The date tells leftovers from a fresh batch of the same dish.
+  const dateText = cookedDayKey !== useTodayKey() && formatShortDate(cookedDayKey);
+  const details = [`${formatDecimal(batch.remainingKatoris)} left`, dateText].filter(Boolean);
+  const chosenText = katoris > 0 && `serving ${formatPortions(katoris, batch.portionUnit)}`;
+
+  return (
+    <Touchable
+      role="radio"
+      label={[batch.dishName, ...details, chosenText].filter(Boolean).join(', ')}
+      aria-checked={isFocused}
+      onPress={onPress}
+      className={clsx(
+        'items-center rounded-card border-2 px-1 pb-2.5 pt-2',
+        isFocused ? 'border-primary bg-primary-muted' : 'border-surface bg-surface',
+      )}
+      style={{ width }}
+    >
+      <DishArtwork kind={getDishKind(batch)} size={54} />
+      <Typography variant="itemTitle" numberOfLines={2} className="max-w-full text-center">
+        {batch.dishName}
+      </Typography>
+      <Typography variant="caption" color="foreground-muted" className="text-center">
+        {details.join(' · ')}
+      </Typography>
+      {(katoris > 0 || hasError) && (
+        <View
+          className={clsx(
+            'absolute right-1 top-1 min-h-6 min-w-6 items-center justify-center rounded-full px-1.5',
+            hasError ? 'bg-danger' : 'bg-primary',
+          )}
+        >
+          <Typography variant="captionBold" color="on-primary">
+            {hasError ? '!' : formatDecimal(katoris)}
+          </Typography>
+        </View>
+      )}
+    </Touchable>
+  );
+}

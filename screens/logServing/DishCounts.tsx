@@ -1,0 +1,51 @@
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { DividedList } from '../../components/DividedList';
+import { EmptyMessage } from '../../components/EmptyMessage';
+import { Section } from '../../components/Section';
+import { sumDishKatoris, VISITORS_KEY } from '../../domain/mealDraft';
+import { useActiveMembers } from '../../hooks/useMembers';
+import { MemberCountRow } from './MemberCountRow';
+import type { MealDraft } from './useMealDraft';
+
+export function DishCounts({ draft }: { draft: MealDraft }): ReactElement {
+  const members = useActiveMembers();
+  const dish = draft.focusedDish;
+  if (!dish) {
+    return (
+      <Card>
+        <EmptyMessage
+          icon={CookingPot}
+          title="Which pots were served?"
+          message="Tap each one. Everyone’s portions are filled in from the last time."
+        />
+      </Card>
+    );
+  }
+
+  const action =
+    sumDishKatoris(dish) > 0
+      ? { label: 'Clear', onPress: draft.clearCounts }
+      : { label: 'As usual', onPress: draft.fillUsualCounts };
+  return (
+    <Section title={`Who had ${dish.batch.dishName}?`} action={action}>
+      <DividedList key={dish.batch.id}>
+        {[...members, null].map(member => {
+          const memberKey = member?.id ?? VISITORS_KEY;
+          const { [memberKey]: count = 0 } = dish.counts;
+          return (
+            <MemberCountRow
+              key={memberKey}
+              member={member}
+              batch={dish.batch}
+              count={count}
+              onChange={nextCount => draft.setCount(memberKey, nextCount)}
+            />
+          );
+        })}
+      </DividedList>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { FooterPanel } from '../../components/FooterPanel';
+import { MedicalNotice } from '../../components/MedicalNotice';
+import { NutritionSummary } from '../../components/NutritionSummary';
+import { YieldNotice } from '../../components/YieldNotice';
+import type { StoredBatch } from '../../domain/entities/batch';
+import type { Serving } from '../../domain/entities/serving';
+import { isPortionCount } from '../../domain/mealDraft';
+import { scaleNutrients } from '../../domain/nutrition';
+import { getRemainingKatoris, getServedKatoris } from '../../domain/portions';
+import { useFormats } from '../../hooks/useFormats';
+import { describeRemainder } from '../../services/errorMessages';
+
+interface ServingFooterProps {
+  serving: Serving;
+  batch: StoredBatch;
+  /** The count in the form. */
+  katoris: number | null;
+  hasChanges: boolean;
+  isPending: boolean;
+  onSubmit: () => void;
+}
+
+export function ServingFooter({
+  serving,
+  batch,
+  katoris,
+  hasChanges,
+  isPending,
+  onSubmit,
+}: ServingFooterProps): ReactElement {
+  const formats = useFormats();
+  const isValid = isPortionCount(katoris);
+  const shownKatoris = isValid ? katoris : serving.katoris;
+  const availableKatoris = getRemainingKatoris(batch) + serving.katoris;
+
+  return (
+    <FooterPanel>
+      {batch.batchType === 'cooked' && shownKatoris > availableKatoris && (
+        <YieldNotice
+          batch={batch}
+          message={describeRemainder(availableKatoris, batch.portionUnit, formats)}
+          requiredYield={getServedKatoris(batch) - serving.katoris + shownKatoris}
+        />
+      )}
+      <NutritionSummary
+        nutrients={scaleNutrients(serving, shownKatoris / serving.katoris)}
+        caption="in this serving"
+      />
+      <Button
+        label="Save changes"
+        isDisabled={!hasChanges || !isValid}
+        isPending={isPending}
+        onPress={onSubmit}
+      />
+      <MedicalNotice />
+    </FooterPanel>
+  );
+}

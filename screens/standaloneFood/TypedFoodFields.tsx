@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FormTextField } from '../../components/FormTextField';
+import { Typography } from '../../components/Typography';
+import { nutrientLabels } from '../../domain/labels';
+import { macroNames } from '../../domain/nutrition';
+import type { FoodEntry } from './useFoodEntry';
+
+export function TypedFoodFields({ form }: { form: FoodEntry['typedForm'] }): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Restaurant thali"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('kcal')}
+      />
+      <FormTextField
+        control={form.control}
+        name="kcal"
+        label="Calories for each person"
+        suffix="kcal"
+        inputMode="decimal"
+        returnKeyType="done"
+      />
+      <View className="flex-row flex-wrap gap-2.5">
+        {macroNames.map(macro => (
+          <FormTextField
+            key={macro}
+            control={form.control}
+            name={macro}
+            label={nutrientLabels[macro]}
+            suffix="g"
+            inputMode="decimal"
+            returnKeyType="done"
+            className="grow basis-24"
+          />
+        ))}
+      </View>
+      <Typography variant="caption" color="foreground-muted">
+        Protein, carbs and fat are optional. Left blank, they count as 0.
+      </Typography>
+    </>
+  );
+}
