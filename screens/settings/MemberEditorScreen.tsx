@@ -12,6 +12,7 @@ import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { useAllMembers, useCreateMember, useUpdateMember } from '../../hooks/useMembers';
 import { useSettings } from '../../hooks/useSettings';
+import { useSingleSave } from '../../hooks/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { MemberFormFields } from './MemberFormFields';
 import { RemoveMemberButton } from './RemoveMemberButton';
@@ -26,31 +27,28 @@ export function MemberEditorScreen({
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const creation = useCreateMember();
   const update = useUpdateMember();
-  // Stays true after a success, so a press during the closing transition cannot save again.
-  const isSaving = [creation, update].some(({ isPending, isSuccess }) => isPending || isSuccess);
+  const createMember = useSingleSave(creation, closeScreen);
+  const updateMember = useSingleSave(update, closeScreen);
 
   function closeScreen(): void {
     guard.allowExit();
     navigation.goBack();
   }
 
-  const saveMember = form.handleSubmit(fields => {
-    if (isSaving) {
-      return;
-    }
-    if (member) {
-      update.mutate({ memberId: member.id, fields }, { onSuccess: closeScreen });
-    } else {
-      creation.mutate(fields, { onSuccess: closeScreen });
-    }
-  });
+  const saveMember = form.handleSubmit(fields =>
+    member ? updateMember({ memberId: member.id, fields }) : createMember(fields),
+  );
 
   return (
     <Screen
       header={<TitleBar title={member ? 'Edit member' : 'New member'} exit="close" />}
       footer={
         <FooterPanel>
-          <Button label="Save member" isPending={isSaving} onPress={saveMember} />
+          <Button
+            label="Save member"
+            isPending={creation.isPending || update.isPending}
+            onPress={saveMember}
+          />
           <MedicalNotice />
         </FooterPanel>
       }

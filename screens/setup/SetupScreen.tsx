@@ -11,6 +11,7 @@ import { getRegionLocale } from '../../domain/entities/settings';
 import { useAccount } from '../../hooks/useAccount';
 import { useSettings } from '../../hooks/useSettings';
 import { useCompleteSetup } from '../../hooks/useSettingsMutations';
+import { useSingleSave } from '../../hooks/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { isValidKatoriMl, KatoriSizePicker } from '../settings/KatoriSizePicker';
 import { MemberFormFields } from '../settings/MemberFormFields';
@@ -29,7 +30,7 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
   const [katoriMl, setKatoriMl] = useState<number | null>(settings.katoriMl);
   const memberForm = useMemberForm(getRegionLocale(region));
   const completion = useCompleteSetup();
-  const isSaving = completion.isPending || completion.isSuccess;
+  const completeSetup = useSingleSave(completion);
   const step = STEPS[stepIndex];
   const leaveSetup = useAccount() ? undefined : navigation.goBack;
 
@@ -38,10 +39,8 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
 
   /** Saving the first member makes the root navigator replace this screen with Today. */
   function saveSetup(member?: MemberFields): void {
-    if (!isSaving) {
-      const validKatoriMl = isValidKatoriMl(katoriMl) ? katoriMl : undefined;
-      completion.mutate({ settings: { region, katoriMl: validKatoriMl }, member });
-    }
+    const validKatoriMl = isValidKatoriMl(katoriMl) ? katoriMl : undefined;
+    completeSetup({ settings: { region, katoriMl: validKatoriMl }, member });
   }
   const submitMember = memberForm.handleSubmit(member => saveSetup(member));
 
@@ -60,7 +59,11 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
           {step === 'member' ? (
             <>
               <MedicalNotice />
-              <Button label="Start cooking" isPending={isSaving} onPress={submitMember} />
+              <Button
+                label="Start cooking"
+                isPending={completion.isPending}
+                onPress={submitMember}
+              />
             </>
           ) : (
             <Button

@@ -29,7 +29,7 @@ export function BatchSection({
     return null;
   }
   return (
-    <Section title="In the kitchen">
+    <Section title={dayKey === todayKey ? 'In the kitchen' : 'Pots that day'}>
       <DividedList>
         {[...openBatches, ...closedBatches].map(batch => (
           <KitchenBatchRow

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DishArtwork } from '../../components/artwork/DishArtwork';
 import { Badge } from '../../components/Badge';
@@ -16,10 +16,14 @@ import { pluralizeNoun } from '../../domain/formats';
 import { getPortionNutrients } from '../../domain/nutrition';
 import { getBatchStatus } from '../../domain/portions';
 import { useFormats } from '../../hooks/useFormats';
+import { useIsLargeText } from '../../theme/typography';
 import { type ClosedStatus, StaleBatchActions } from './StaleBatchActions';
 
 /** A batch that is still open after this many days has probably gone without being logged. */
 const STALE_AGE_DAYS = 2;
+
+/** In a narrower window, the full-size drawing would wrap the line of details. */
+const MIN_FULL_SIZE_WIDTH = 380;
 
 interface KitchenBatchRowProps {
   batch: StoredBatch;
@@ -38,6 +42,8 @@ export function KitchenBatchRow({
 }: KitchenBatchRowProps): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
+  const artworkSize = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH ? 42 : 54;
   const isOpen = getBatchStatus(batch) === 'open';
   const ageInDays = getAgeInDays(batch.cookedAt, todayKey);
   const ageText = isOpen && ageInDays > 0 && `${ageInDays} ${pluralizeNoun(ageInDays, 'day')} old`;
@@ -53,9 +59,9 @@ export function KitchenBatchRow({
         <Touchable
           label={[batch.dishName, ageText, ...details, statusText].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id, dayKey })}
-          className="flex-1 flex-row items-center gap-3 py-3"
+          className="flex-1 flex-row items-center gap-2.5 py-3"
         >
-          <DishArtwork kind={getDishKind(batch)} size={54} />
+          {!isLargeText && <DishArtwork kind={getDishKind(batch)} size={artworkSize} />}
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Typography variant="itemTitle" className="shrink">

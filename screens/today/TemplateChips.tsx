@@ -5,13 +5,14 @@ import { FlatList, View } from 'react-native';
 import { DishArtwork } from '../../components/artwork/DishArtwork';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { Typography } from '../../components/Typography';
+import { useServices } from '../../contexts/ServicesContext';
 import type { DishTemplate } from '../../domain/catalog/dishTemplate';
 import type { DayKey } from '../../domain/days';
 import { getDishKind } from '../../domain/dishKind';
-import { bundledIngredientSource } from '../../services/ingredientSource';
 
 export function TemplateChips({ dayKey }: { dayKey: DayKey }): ReactElement {
   const navigation = useNavigation();
+  const { ingredientSource } = useServices();
 
   function renderTemplate({ id, name, portionUnit }: DishTemplate): ReactElement {
     return (
@@ -30,7 +31,7 @@ export function TemplateChips({ dayKey }: { dayKey: DayKey }): ReactElement {
       </Typography>
       <FlatList
         horizontal
-        data={bundledIngredientSource.listTemplates()}
+        data={ingredientSource.listTemplates()}
         renderItem={({ item }) => renderTemplate(item)}
         initialNumToRender={5}
         windowSize={3}

@@ -36,3 +36,12 @@ test('everything entered in Setup is there after a restart', async ({ page, phon
   await expect(page.getByRole('button', { name: 'Katori size, 180 ml' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Region, United Kingdom' })).toBeVisible();
 });
+
+test('pressing Skip twice creates one member', async ({ page, phone }) => {
+  await phone.launch();
+  await page.getByRole('button', { name: 'Continue as guest' }).click();
+
+  await page.getByRole('button', { name: 'Skip' }).dblclick();
+
+  await expect(page.getByRole('group', { name: 'Me’s day' })).toHaveCount(1);
+});

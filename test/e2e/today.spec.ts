@@ -27,3 +27,11 @@ test('a new day starts with empty rings and yesterday’s leftovers', async ({ p
   await expect(page.getByRole('img', { name: 'Calories: 0 of 1,800' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Dal, 1 day old.*3 left$/ })).toBeVisible();
 });
+
+test('an everyday dish opens the editor filled in', async ({ page, phone }) => {
+  await phone.startAsGuest();
+
+  await page.getByRole('button', { name: 'Rajma', exact: true }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Dish name' })).toHaveValue('Rajma');
+});
