@@ -6,8 +6,9 @@ import { hasDigit, isNumberToken } from './readQuantity';
 import type { LineSegments } from './segmentLine';
 import { unmeasuredWords, vagueCountWords } from './vocabulary/noteWords';
 
-/** Bounds the work on a line that is full of numbers. */
-const MAX_READING_COUNT = 6;
+/** These bound the work on a line that is full of numbers. */
+const MAX_READING_COUNT = 4;
+const MAX_AMOUNT_START = 12;
 
 /** One way to divide a line into an amount and a name. */
 export interface Reading extends LineSegments {
@@ -61,7 +62,7 @@ function createReading(segments: LineSegments, match: AmountMatch | null, locale
 
 /** "2 cups rice", "paneer 250 g" and, with the name in the first note, "1 cup - rice". */
 function listHeadReadings({ head, asides, notes }: LineSegments, locale: string): Reading[] {
-  return head.flatMap((_, start) => {
+  return head.slice(0, MAX_AMOUNT_START).flatMap((_, start) => {
     const before = head.slice(0, start);
     if (vagueCountWords.has(before.at(-1) ?? '')) {
       return [];

@@ -4,6 +4,7 @@ import { splitName } from '../search/nameTable';
 import type { Qualifier } from '../search/nameVocabulary';
 import type { Reading } from './listReadings';
 import { listFullNames, listPartialNames } from './nameCandidates';
+import { hasDigit } from './readQuantity';
 
 export interface FoodMatch {
   /** The best match first. */
@@ -60,7 +61,7 @@ export function matchFood(reading: Reading, index: IngredientIndex): FoodMatch {
     return fullMatch;
   }
   const partialMatches = matchNames(listPartialNames(reading.head));
-  const { core } = splitName(reading.head.join(' '));
+  const { core } = splitName(reading.head.filter(token => !hasDigit(token)).join(' '));
   const similarOptions = core === '' ? [] : index.search(core);
   return {
     options: [...partialMatches.flatMap(({ options }) => options), ...similarOptions],

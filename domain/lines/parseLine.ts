@@ -1,4 +1,4 @@
-import { fillerWords, type Qualifier, qualifierByWord } from '../search/nameVocabulary';
+import { type Qualifier, qualifierByWord } from '../search/nameVocabulary';
 import { listReadings, type Reading } from './listReadings';
 import { measureLine } from './measureLine';
 import type { ParseContext, ParsedLine } from './parsedLine';
@@ -24,12 +24,8 @@ function getSizeFactor({ unit, asides, notes }: Reading, nameQualifiers: Qualifi
 }
 
 function interpretReading(text: string, reading: Reading, context: ParseContext): ParsedLine {
-  const { head, asides, quantity, unit } = reading;
-  const phrase = [head, ...asides]
-    .flat()
-    .filter(token => !fillerWords.has(token))
-    .join(' ');
-  const { ingredient, choices, extraQualifiers } = resolveFood(reading, phrase, context);
+  const { head, quantity, unit } = reading;
+  const { ingredient, choices, extraQualifiers, phrase } = resolveFood(reading, context);
   const details = {
     ...reading.details,
     sizeFactor: getSizeFactor(reading, extraQualifiers),
@@ -39,7 +35,10 @@ function interpretReading(text: string, reading: Reading, context: ParseContext)
       !(choices === undefined && /\d/.test(ingredient?.name ?? '')),
   };
   const unsure = choices ? { food: choices } : {};
-  return measureLine({ text, phrase, ingredient, quantity, unit, details, unsure }, context);
+  return measureLine(
+    { text, typedName: head.join(' '), phrase, ingredient, quantity, unit, details, unsure },
+    context,
+  );
 }
 
 function countDoubts({ unsure, ingredient }: ParsedLine): number {

@@ -1,6 +1,7 @@
 import { limits } from '../limits';
 import type { ParseContext, ParsedLine } from './parsedLine';
 import { parseLine } from './parseLine';
+import { isNumberToken } from './readQuantity';
 import { tokenizeLine } from './tokenizeLine';
 import { headingWords } from './vocabulary/noteWords';
 
@@ -10,31 +11,57 @@ export type ParsedList =
   | { status: 'parsed'; lines: ParsedLine[]; headings: string[] }
   | { status: 'tooManyLines' | 'tooManyCharacters' };
 
+/** Leaves room for a heading above each line, and refuses more without parsing it. */
+const MAX_ROW_COUNT = 2 * listLimits.lineCount;
+
 /** A comma between digits is part of a number, and one in brackets is part of an aside. */
-const ITEM_SEPARATOR = /(?:;|,(?!\d)|, )(?![^(]*\))/;
+const ITEM_SEPARATOR = /(?:;|,(?!\d))(?![^(]*\))/;
 
-function hasFoodAndAmount({ ingredient, quantity, unsure }: ParsedLine): boolean {
-  return ingredient !== null && (quantity !== null || !unsure.amount) && !unsure.food;
+const HEADING_MARK = /^\s*#|:[\s*_]*$/;
+const HINDI_HEADING_END = /(के लिए|ke liye)\s*$/i;
+const SERVING_COUNT = /^\W*(serves|servings?|ingredients?)\b/i;
+
+function startsWithHeadingWord(text: string): boolean {
+  return headingWords.has(tokenizeLine(text)[0] ?? '');
 }
 
-function isHeading(line: ParsedLine): boolean {
-  const [firstWord = ''] = tokenizeLine(line.text);
-  const isMarked = /^#|:[\s*_]*$|के लिए\s*$|ke liye\s*$/i.test(line.text);
-  const isKnownFood = line.ingredient !== null && !line.unsure.food;
-  if (isKnownFood) {
-    return (
-      isMarked && line.quantity === null && !line.details.isUnmeasured && /^#|:/.test(line.text)
-    );
+/** Removes the label from "For the tadka: 2 tbsp ghee". */
+function removeLabel(row: string): string {
+  const content = row.slice(row.indexOf(':') + 1);
+  const hasLabel = startsWithHeadingWord(row) && /\p{L}/u.test(content);
+  return hasLabel ? content : row;
+}
+
+function isHeading(row: string, context: ParseContext): boolean {
+  if (HEADING_MARK.test(row) || SERVING_COUNT.test(row)) {
+    return !isNumberToken(tokenizeLine(row)[0] ?? '');
   }
-  const hasAmount = line.quantity !== null && !/^serv/.test(firstWord);
-  return !hasAmount && (isMarked || headingWords.has(firstWord));
+  if (startsWithHeadingWord(row)) {
+    return parseLine(row, context).quantity === null;
+  }
+  // "तड़के के लिए" is a heading, but "तेल तलने के लिए" (oil for frying) names a food.
+  return (
+    HINDI_HEADING_END.test(row) &&
+    parseLine(row, context).unsure.food !== undefined &&
+    !/\d/.test(row)
+  );
 }
 
-/** Splits "2 onions, 3 tomatoes" into two lines, but leaves "2 onions, chopped" as one. */
-function parseItems(text: string, context: ParseContext): ParsedLine[] {
-  const parts = text.split(ITEM_SEPARATOR).filter(part => part.trim() !== '');
-  const items = parts.length > 1 ? parts.map(part => parseLine(part, context)) : [];
-  return items.length > 1 && items.every(hasFoodAndAmount) ? items : [parseLine(text, context)];
+/** A part with a food and an amount, or with a food that needs none, is not a note. */
+function startsItem(part: string, context: ParseContext): boolean {
+  const { ingredient, quantity, needsReview } = parseLine(part, context);
+  const hasOpeningNumber = isNumberToken(tokenizeLine(part)[0] ?? '');
+  return ingredient !== null && (!needsReview || (quantity !== null && hasOpeningNumber));
+}
+
+/** Splits "2 onions, chopped, 3 tomatoes" before "3 tomatoes". */
+function splitItems(row: string, context: ParseContext): string[] {
+  const [firstPart = '', ...otherParts] = row.split(ITEM_SEPARATOR);
+  const items = [firstPart];
+  for (const part of otherParts) {
+    items.push(startsItem(part, context) ? part : `${items.pop()},${part}`);
+  }
+  return items;
 }
 
 /** Reads pasted text: one ingredient per line, skipping blank lines, rules and headings. */
@@ -42,14 +69,19 @@ export function parseList(text: string, context: ParseContext): ParsedList {
   if (text.length > listLimits.characterCount) {
     return { status: 'tooManyCharacters' };
   }
-  const rows = text.split(/[\r\n\u2028]+/).filter(row => tokenizeLine(row).length > 0);
-  if (rows.length > listLimits.lineCount) {
+  const rows = text
+    .split(/[\r\n\u2028]+/)
+    .filter(row => tokenizeLine(row).length > 0)
+    .map(removeLabel);
+  if (rows.length > MAX_ROW_COUNT) {
     return { status: 'tooManyLines' };
   }
-  const parsedRows = rows.flatMap(row => parseItems(row, context));
-  const lines = parsedRows.filter(line => !isHeading(line));
-  if (lines.length > listLimits.lineCount) {
+  const headings = rows.filter(row => isHeading(row, context));
+  const items = rows
+    .filter(row => !headings.includes(row))
+    .flatMap(row => splitItems(row, context));
+  if (items.length > listLimits.lineCount) {
     return { status: 'tooManyLines' };
   }
-  return { status: 'parsed', lines, headings: parsedRows.filter(isHeading).map(line => line.text) };
+  return { status: 'parsed', lines: items.map(item => parseLine(item, context)), headings };
 }

@@ -25,7 +25,9 @@ export interface UnsureParts {
 /** Plain data, so a draft can store it. An unsure part holds the best guess, or null. */
 export interface ParsedLine {
   text: string;
-  /** The food's name as typed, normalised. It is the key of a correction. */
+  /** The food's name as typed, normalised. */
+  typedName: string;
+  /** The key under which a correction of the food is remembered. Empty if nothing names a food. */
   phrase: string;
   ingredient: Ingredient | null;
   quantity: number | null;

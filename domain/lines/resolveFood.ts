@@ -1,7 +1,8 @@
 import type { FoodGroup, FoodState } from '../catalog/foodSchema';
 import type { Ingredient } from '../entities/ingredient';
 import type { IngredientIndex, IngredientOption } from '../search/ingredientIndex';
-import { type Qualifier, qualifierByWord } from '../search/nameVocabulary';
+import { splitName } from '../search/nameTable';
+import { fillerWords, type Qualifier, qualifierByWord } from '../search/nameVocabulary';
 import { type Reading, readOpeningAmount } from './listReadings';
 import { type FoodMatch, matchFood, matchName } from './matchFood';
 import { isAlternative } from './nameCandidates';
@@ -29,6 +30,7 @@ const LEAF_GROUPS: FoodGroup[] = ['greens', 'herbs'];
 const ABSORBENT_GROUPS: FoodGroup[] = ['pulses', 'grains', 'flours'];
 
 export interface FoodResolution {
+  phrase: string;
   ingredient: Ingredient | null;
   /** Undefined when the food is certain. */
   choices?: Ingredient[];
@@ -95,22 +97,39 @@ function listOtherFoods(reading: Reading, { index, locale }: ParseContext): Ingr
     });
 }
 
-export function resolveFood(
-  reading: Reading,
-  phrase: string,
-  context: ParseContext,
-): FoodResolution {
+/**
+ * A correction applies only to lines that raise the same question. So the key separates eaten from
+ * pot lines, and includes the notes when they are why the food is unsure.
+ */
+function createPhrase(
+  { head, asides, notes }: Reading,
+  hasRelevantNotes: boolean,
+  usage: ParseContext['usage'],
+): string {
+  const words = [head, ...asides, ...(hasRelevantNotes ? notes : [])]
+    .flat()
+    .filter(token => !fillerWords.has(token))
+    .join(' ');
+  return usage === 'eaten' && words !== '' ? `eaten: ${words}` : words;
+}
+
+export function resolveFood(reading: Reading, context: ParseContext): FoodResolution {
   const { index, corrections, usage } = context;
+  const otherFoods = listOtherFoods(reading, context);
+  const phrase = createPhrase(reading, otherFoods.length > 0 || hasCookedNote(reading), usage);
   const corrected = index.findOption(corrections[phrase] ?? '');
   if (corrected) {
-    const { ingredient } = usage === 'eaten' ? toEatenOption(corrected, index) : corrected;
-    return { ingredient, extraQualifiers: [] };
+    return {
+      phrase,
+      ingredient: corrected.ingredient,
+      extraQualifiers: splitName(phrase).qualifiers,
+    };
   }
   const match = matchFood(reading, index);
   const { isWholeName, extraQualifiers } = match;
   const options =
     usage === 'eaten' ? listEatenOptions(match, index) : listPotOptions(match, reading, index);
-  const allOptions = [...options, ...listOtherFoods(reading, context)];
+  const allOptions = [...options, ...otherFoods];
   const choices = [...new Set(allOptions.map(({ ingredient }) => ingredient))];
   const mayBeCooked = usage === 'eaten' || hasCookedNote(reading);
   const hasWrongState = options.some(
@@ -118,6 +137,7 @@ export function resolveFood(
   );
   const isCertain = isWholeName && choices.length === 1 && !hasWrongState;
   return {
+    phrase,
     ingredient: choices[0] ?? null,
     choices: isCertain ? undefined : choices.slice(0, MAX_CHOICE_COUNT),
     extraQualifiers,

@@ -1,4 +1,4 @@
-import MiniSearch, { type Query } from 'minisearch';
+import MiniSearch, { type Query, type SearchResult } from 'minisearch';
 
 import type { NameEntry } from './nameEntries';
 import { listQueries } from './searchQueries';
@@ -6,6 +6,9 @@ import { foldSpelling, splitWords } from './spelling';
 
 /** A shorter query is more likely the start of a word than another spelling of a whole word. */
 const MIN_FOLDED_MATCH_LENGTH = 4;
+
+/** Bounds the work on pasted text. No name needs more words to be found. */
+const MAX_QUERY_WORDS = 6;
 
 interface Phrase {
   text: string;
@@ -47,7 +50,7 @@ export function createNameSearch(entries: readonly NameEntry[]): NameSearch {
   return { documents, engine };
 }
 
-/** Returns 0 for the same name, up to 4 for a name that only has similar words. */
+/** Returns 0 for the same name, up to 5 for a name that only has similar words. */
 function getMatchLevel(name: Phrase, query: Phrase): number {
   if (name.text === query.text) {
     return 0;
@@ -58,19 +61,30 @@ function getMatchLevel(name: Phrase, query: Phrase): number {
   if (name.text.startsWith(query.text)) {
     return 2;
   }
+  if (query.joinedText.includes(name.joinedText) && name.wordCount < query.wordCount) {
+    return 3;
+  }
   // A typing mistake is rarely in the first letter.
-  return name.text[0] === query.text[0] && name.wordCount === query.wordCount ? 3 : 4;
+  return name.text[0] === query.text[0] && name.wordCount === query.wordCount ? 4 : 5;
 }
 
-function rankMatches(
+function findMatches(
   { documents, engine }: NameSearch,
   query: Phrase,
   engineQuery: Query,
-): NameDocument[] {
-  return engine
-    .search(engineQuery)
+): Pick<SearchResult, 'id' | 'queryTerms'>[] {
+  // One letter starts a word in thousands of names. Those that it starts are enough, and far faster to find.
+  return query.text.length === 1
+    ? documents
+        .filter(({ text }) => text[0] === query.text)
+        .map(({ id }) => ({ id, queryTerms: [query.text] }))
+    : engine.search(engineQuery);
+}
+
+function rankMatches(search: NameSearch, query: Phrase, engineQuery: Query): NameDocument[] {
+  return findMatches(search, query, engineQuery)
     .flatMap(({ id, queryTerms }) => {
-      const document = documents[id];
+      const document = search.documents[id];
       return document
         ? {
             document,
@@ -92,8 +106,9 @@ function rankMatches(
 
 /** Returns the distinct IDs of the matching ingredients: best first, in the order of `searches`. */
 export function searchNames(searches: readonly NameSearch[], queryText: string): string[] {
-  const query = toPhrase(queryText);
-  for (const engineQuery of listQueries(splitWords(queryText))) {
+  const words = splitWords(queryText).slice(0, MAX_QUERY_WORDS);
+  const query = toPhrase(words.join(' '));
+  for (const engineQuery of listQueries(words)) {
     const matches = searches.flatMap(search => rankMatches(search, query, engineQuery));
     if (matches.length > 0) {
       return [...new Set(matches.map(({ ingredientId }) => ingredientId))];

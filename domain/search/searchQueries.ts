@@ -13,8 +13,13 @@ function listTranspositions(word: string): string[] {
   );
 }
 
+/** A lone letter starts thousands of words, so it is a prefix only while it is being typed. */
+function isPrefix(word: string, index: number, words: string[]): boolean {
+  return word.length > 1 || index === words.length - 1;
+}
+
 function matchPrefixes(words: string[]): Query {
-  return { combineWith: 'AND', queries: words, prefix: true };
+  return { combineWith: 'AND', queries: words, prefix: isPrefix };
 }
 
 function matchTranspositions(words: string[]): Query {
@@ -34,7 +39,7 @@ function matchWithEdits(words: string[], maxEditCount: 1 | 2): Query {
     }
     return word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : maxEditCount;
   };
-  return { combineWith: 'AND', queries: words, prefix: true, fuzzy: getEditCount };
+  return { combineWith: 'AND', queries: words, prefix: isPrefix, fuzzy: getEditCount };
 }
 
 /** Lists the MiniSearch queries for `words` from strict to loose. The first that finds a name wins. */

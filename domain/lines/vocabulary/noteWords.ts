@@ -2,9 +2,9 @@ import { splitWords } from '../../search/spelling';
 
 /** These end the food's name and start a note: "oil | for frying", "onion | cut into rings". */
 export const noteStartWords = new Set(
-  splitWords(`for to as if into in with without according adjust per from at cut soaked pureed
+  splitWords(`for to as if into in with without according adjust per from at cut soaked overnight pureed
     swad swadanusar swaad jarurat zarurat स्वाद स्वादानुसार स्वादनुसार आवश्यकता आवश्यकतानुसार
-    प्रयोग ज़रूरत जरूरत`),
+    प्रयोग ज़रूरत जरूरत ज़रुरत जरुरत talne तलने गार्निश सजाने`),
 );
 
 /** These say that the cook does not measure the ingredient. */
