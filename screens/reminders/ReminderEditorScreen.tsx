@@ -17,6 +17,7 @@ import {
   useReminders,
   useUpdateReminder,
 } from '../../hooks/useReminders';
+import { useSingleSave } from '../../hooks/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { ReminderTimeField } from './ReminderTimeField';
 import { WeekdayField } from './WeekdayField';
@@ -50,7 +51,8 @@ export function ReminderEditorScreen({
   const creation = useCreateReminder();
   const update = useUpdateReminder();
   const deletion = useDeleteReminder();
-  const isSaving = [creation, update].some(({ isPending, isSuccess }) => isPending || isSuccess);
+  const createReminder = useSingleSave(creation, closeScreen);
+  const updateReminder = useSingleSave(update, closeScreen);
 
   function closeScreen(): void {
     guard.allowExit();
@@ -58,9 +60,7 @@ export function ReminderEditorScreen({
   }
 
   const saveReminder = handleSubmit(fields =>
-    reminderId
-      ? update.mutate({ reminderId, fields }, { onSuccess: closeScreen })
-      : creation.mutate(fields, { onSuccess: closeScreen }),
+    reminderId ? updateReminder({ reminderId, fields }) : createReminder(fields),
   );
 
   return (
@@ -68,7 +68,11 @@ export function ReminderEditorScreen({
       header={<TitleBar title={reminderId ? 'Edit reminder' : 'New reminder'} exit="close" />}
       footer={
         <FooterPanel isPlain>
-          <Button label="Save reminder" isPending={isSaving} onPress={saveReminder} />
+          <Button
+            label="Save reminder"
+            isPending={creation.isPending || update.isPending}
+            onPress={saveReminder}
+          />
         </FooterPanel>
       }
     >
