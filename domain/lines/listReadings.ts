@@ -5,6 +5,7 @@ import { type AmountMatch, readAmounts } from './readAmount';
 import { hasDigit, isNumberToken } from './readQuantity';
 import type { LineSegments } from './segmentLine';
 import { unmeasuredWords, vagueCountWords } from './vocabulary/noteWords';
+import { findUnitDefinition } from './vocabulary/unitWords';
 
 /** These bound the work on a line that is full of numbers. */
 const MAX_READING_COUNT = 4;
@@ -60,6 +61,19 @@ function createReading(segments: LineSegments, match: AmountMatch | null, locale
   };
 }
 
+/** A bare count can have its unit after the name: "3 garlic cloves", "bread slices - 4". */
+function createReadings(segments: LineSegments, match: AmountMatch, locale: string): Reading[] {
+  const reading = createReading(segments, match, locale);
+  const [unitWord = ''] = segments.head.slice(-1);
+  const definition = findUnitDefinition([unitWord]);
+  if (match.definition || !definition || segments.head.length < 2) {
+    return [reading];
+  }
+  const head = segments.head.slice(0, -1);
+  const withUnit = createReading({ ...segments, head }, { ...match, definition }, locale);
+  return fillerWords.has(unitWord) ? [withUnit] : [withUnit, reading];
+}
+
 /** "2 cups rice", "paneer 250 g" and, with the name in the first note, "1 cup - rice". */
 function listHeadReadings({ head, asides, notes }: LineSegments, locale: string): Reading[] {
   return head.slice(0, MAX_AMOUNT_START).flatMap((_, start) => {
@@ -67,14 +81,14 @@ function listHeadReadings({ head, asides, notes }: LineSegments, locale: string)
     if (vagueCountWords.has(before.at(-1) ?? '')) {
       return [];
     }
-    return readAmounts(head.slice(start), locale).map(({ rest: after, ...amount }) => {
+    return readAmounts(head.slice(start), locale).flatMap(({ rest: after, ...amount }) => {
       const rest = [...before, ...after];
       const [firstNote, ...otherNotes] = notes;
       const segments =
         rest.length === 0 && firstNote
           ? { head: firstNote, asides, notes: otherNotes }
           : { head: rest, asides, notes };
-      return createReading(segments, { ...amount, rest }, locale);
+      return createReadings(segments, { ...amount, rest }, locale);
     });
   });
 }
@@ -86,7 +100,7 @@ function listNoteReadings({ head, asides, notes }: LineSegments, locale: string)
     if (match) {
       const removeAmount = (other: string[]): string[] => (other === segment ? match.rest : other);
       const segments = { head, asides: asides.map(removeAmount), notes: notes.map(removeAmount) };
-      return [createReading(segments, match, locale)];
+      return createReadings(segments, match, locale);
     }
   }
   return [];

@@ -38,12 +38,6 @@ function readUnit(tokens: readonly string[]): UnitMatch | null {
   return match && { ...match, rest: [firstToken, ...match.rest] };
 }
 
-/** Reads the unit of "3 garlic cloves". */
-function readTrailingUnit(tokens: readonly string[]): UnitMatch | null {
-  const definition = findUnitDefinition(tokens.slice(-1));
-  return definition && tokens.length > 1 ? { definition, rest: tokens.slice(0, -1) } : null;
-}
-
 /**
  * Lists the readings of the amount at the start of `tokens`, most likely first. There can be
  * several, because a unit word can belong to the name: "5 cloves garlic", but "5 cloves".
@@ -63,7 +57,7 @@ export function readAmounts(tokens: readonly string[], locale: string): AmountMa
       quantity: each.quantity * quantity,
     }));
   }
-  const match = readUnit(rest) ?? readTrailingUnit(rest);
+  const match = readUnit(rest);
   const bareCount = { quantity, definition: null, rest };
   if (!match) {
     return [bareCount];

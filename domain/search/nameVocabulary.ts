@@ -8,7 +8,7 @@ const QUALIFIER_WORDS = {
   dried: 'dry dried sukha sukhi sukhe sookha sookhi सूखा सूखी सूखे सुखा सुखी सुखे ड्राई',
   paste: 'paste पेस्ट',
   seeds: 'seed seeds dana dane beej दाना दाने बीज',
-  leaves: 'leaf leaves patta patte patti पत्ता पत्ते पत्ती पत्तियां',
+  leaves: 'leaf leaves patta patte patti पत्ता पत्ते पत्ती पत्तियां पत्तियाँ',
   roasted: 'roasted toasted bhuna bhuni bhune भुना भुनी भुने रोस्टेड',
   raw: 'raw unripe uncooked kacha kachi kache kaccha kacchi kacche kachcha कच्चा कच्ची कच्चे',
   ripe: 'ripe ripened',
@@ -37,21 +37,22 @@ export const qualifierByWord = new Map(
 
 const FILLER_WORDS = {
   grammar: 'a an the of and x ka ki ke wala wali hua hui hue bhar का की के वाला वाली हुआ हुई हुए भर',
-  preparation: `chopped sliced diced cubed grated minced crushed mashed shredded peeled washed rinsed
-    drained soaked sifted sieved slit halved quartered deseeded pitted shelled deveined cleaned
-    trimmed torn whisked melted softened slivered flaked blanched crumbled pounded julienned
-    juliennes scraped squeezed packed heaped heaping level leveled levelled thawed divided cut pureed
-    kata kati kate barik bareek kaddukas bhigoya bheega कटा कटी कटे बारीक कद्दूकस कसा कसी भीगा भीगी भीगे`,
+  preparation: `chopped sliced diced cubed grated minced crushed mashed shredded peeled washed
+    rinsed drained soaked sifted sieved slit halved quartered deseeded pitted shelled deveined
+    cleaned trimmed torn whisked melted softened slivered flaked blanched crumbled pounded
+    julienned juliennes scraped squeezed packed heaped heaping level leveled levelled thawed
+    divided cut pureed kata kati kate barik bareek kaddukas bhigoya bheega कटा कटी कटे बारीक
+    कद्दूकस कसा कसी भीगा भीगी भीगे`,
   manner: 'finely roughly thinly coarsely freshly lightly loosely tightly well very fine coarse',
   quality: `medium size sized thick thin soft firm regular pure organic homemade home made
-    frozen unsalted unsweetened skinless boneless extra virgin pressed good quality any warm lukewarm cold chilled boiling
-    gunguna thanda गुनगुना ठंडा मध्यम`,
-  parts: `piece pieces slice slices cubes florets chunks strips rings wedges sprig sprigs stalk stalks stick sticks स्टिक
-    टुकड़ा टुकड़े`,
+    frozen unsalted unsweetened skinless boneless extra virgin pressed good quality any warm
+    lukewarm cold chilled boiling gunguna thanda गुनगुना ठंडा मध्यम`,
+  parts: `piece pieces slice slices cubes florets chunks strips rings wedges sprig sprigs stalk
+    stalks stick sticks स्टिक टुकड़ा टुकड़े`,
   brands: `amul britannia nestle mdh everest tata aashirvaad saffola fortune kissan patanjali
     figaro ssp vivatta`,
-  vagueAmount: `about approx approximately around generous optional few some little bit
-    thoda thodi sa si थोड़ा थोड़ी थोड़े सा सी कुछ लगभग`,
+  vagueAmount: `about approx approximately around generous optional few some little bit thoda
+    thodi sa si थोड़ा थोड़ी थोड़े सा सी कुछ लगभग`,
 };
 
 /** Words that never change which food a name means. */

@@ -2,16 +2,16 @@ import { splitWords } from '../../search/spelling';
 
 /** These end the food's name and start a note: "oil | for frying", "onion | cut into rings". */
 export const noteStartWords = new Set(
-  splitWords(`for to as if into in with without according adjust per from at cut soaked overnight pureed
-    swad swadanusar swaad jarurat zarurat स्वाद स्वादानुसार स्वादनुसार आवश्यकता आवश्यकतानुसार
-    प्रयोग ज़रूरत जरूरत ज़रुरत जरुरत talne तलने गार्निश सजाने`),
+  splitWords(`for to as if into in with without according adjust per from at cut soaked
+    overnight pureed swad swadanusar swaad jarurat zarurat स्वाद स्वादानुसार स्वादनुसार आवश्यकता
+    आवश्यकतानुसार प्रयोग ज़रूरत जरूरत ज़रुरत जरुरत talne तलने गार्निश सजाने`),
 );
 
 /** These say that the cook does not measure the ingredient. */
 export const unmeasuredWords = new Set(
-  splitWords(`taste required needed need use optional few little some bit garnish garnishing sprinkle
-    swad swaad swadanusar anusar thoda thodi स्वाद स्वादानुसार स्वादनुसार अनुसार आवश्यकतानुसार
-    थोड़ा थोड़ी थोड़े कुछ गार्निश सजाने`),
+  splitWords(`taste required needed need use optional few little some bit garnish garnishing
+    sprinkle swad swaad swadanusar anusar thoda thodi स्वाद स्वादानुसार स्वादनुसार अनुसार
+    आवश्यकतानुसार थोड़ा थोड़ी थोड़े कुछ गार्निश सजाने`),
 );
 
 /** "a few sprigs" is not one sprig. */
@@ -28,6 +28,6 @@ export const additionWords = new Set([...conjunctionWords, 'with']);
 
 /** A line with no amount that starts with one of these is a heading. */
 export const headingWords = new Set(
-  splitWords(`for to ingredient ingredients other main method instructions directions serves servings
-    tadka tempering seasoning garnish marinade marination samagri सामग्री विधि तड़का`),
+  splitWords(`for to ingredient ingredients other main method instructions directions serves
+    servings tadka tempering seasoning garnish marinade marination samagri सामग्री विधि तड़का`),
 );
