@@ -73,6 +73,8 @@ test(
     fc.assert(fc.asyncProperty(scheduleArbitrary, runSchedule), {
       seed: SEED,
       numRuns: SCHEDULE_COUNT,
+      // The default bias towards small numbers would put most kills before the first write.
+      unbiased: true,
     }),
   SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
 );

@@ -66,23 +66,24 @@ const networkFaultArbitrary = fc.record({
   write: writeArbitrary,
 });
 
-const optional = arbitrary => fc.option(arbitrary, { freq: 2 });
+/** A write makes up to about 10 storage calls, and a sync up to about 50. */
+const killArbitrary = maxStepCount => fc.option(fc.nat(maxStepCount), { freq: 3 });
+
+const clockShiftArbitrary = fc.constantFrom(-48 * HOUR_MS, -1, 1, 999, HOUR_MS);
 
 const actionArbitrary = fc.oneof(
-  { weight: 10, arbitrary: fc.record({ write: writeArbitrary, killAfter: optional(fc.nat(14)) }) },
+  { weight: 40, arbitrary: fc.record({ write: writeArbitrary, killAfter: killArbitrary(12) }) },
   {
-    weight: 8,
+    weight: 25,
     arbitrary: fc.record({
       networkFaults: fc.array(networkFaultArbitrary, { maxLength: 2 }),
-      killAfter: optional(fc.nat(50)),
+      killAfter: killArbitrary(70),
     }),
   },
-  {
-    weight: 2,
-    arbitrary: fc.record({ clockShiftMs: fc.constantFrom(-48 * HOUR_MS, -1, 1, 999, HOUR_MS) }),
-  },
+  { weight: 6, arbitrary: fc.record({ clockShiftMs: clockShiftArbitrary }) },
+  { weight: 3, arbitrary: fc.constant({ deliverDelayedRequest: true }) },
+  // These two queue every row again, which would hide a lost key if they were frequent.
   { weight: 1, arbitrary: fc.record({ signOut: fc.constant(true), killAfter: fc.nat(8) }) },
-  { weight: 1, arbitrary: fc.constant({ deliverDelayedRequest: true }) },
   { weight: 1, arbitrary: fc.record({ restoredVersion: fc.nat(15) }) },
 );
 

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import select
 
+from degchi.sync.entities import ENTITIES
 from tests.sync.ops import ROW_FIELDS, build_op, format_timestamp, revise_op
 
 ENDPOINTS = [
@@ -58,3 +60,14 @@ def test_the_summary_leaves_out_other_users(client, phone, other_users_phone):
     other_users_phone.push(*map(build_op, ROW_FIELDS))
 
     assert client.get("/sync/summary", headers=phone.user.headers).json()["rowCount"] == 0
+
+
+def test_account_deletion_removes_only_that_users_rows(client, database, phone, other_users_phone):
+    ops = [build_op(entity) for entity in ROW_FIELDS]
+    phone.push(*ops)
+    other_users_phone.push(*ops)
+
+    client.delete("/account", headers=phone.user.headers)
+
+    user_ids = [database.scalars(select(item.model.user_id)).all() for item in ENTITIES.values()]
+    assert user_ids == [[other_users_phone.user.id]] * len(ENTITIES)
