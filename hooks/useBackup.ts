@@ -11,11 +11,6 @@ export function useSyncStatus(): SyncStatus {
   return useSyncExternalStore(syncEngine.subscribe, syncEngine.getStatus);
 }
 
-export function useIsSyncFailing(): boolean {
-  const { phase } = useSyncStatus();
-  return phase === 'failed' || phase === 'offline';
-}
-
 /** Never fails: the outcome arrives through `useSyncStatus`. */
 export function useSyncNow(): SessionMutation {
   return useSessionMutation(session => session.syncEngine.syncNow());

@@ -19,7 +19,7 @@ function BackupWarning(): ReactElement {
   }
   const message =
     phase !== 'stopped' && unsavedCount > 0
-      ? `${formatChangeCount(unsavedCount, formats)} not backed up, and will be lost if you remove the ledger.`
+      ? `${formatChangeCount(unsavedCount, formats)} ${unsavedCount === 1 ? 'isn’t' : 'aren’t'} backed up, and will be lost if you remove the ledger.`
       : 'Your ledger isn’t fully backed up. If you remove it, what is only on this phone is lost.';
   return <NoticeBanner icon={TriangleAlert} message={message} />;
 }

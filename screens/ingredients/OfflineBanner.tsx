@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { useSyncStatus } from '../../hooks/useBackup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 export function OfflineBanner(): ReactElement | null {
-  return useIsOnline() ? null : (
+  const isOnline = useIsOnline();
+  const isSyncFailing = useSyncStatus().phase === 'failed';
+  if (isOnline && !isSyncFailing) {
+    return null;
+  }
+
+  const cause = isOnline ? 'Sync isn’t working right now.' : 'You’re offline.';
+  return (
     <View className="pb-2">
-      <NoticeBanner icon={CloudOff} message="You’re offline. Search still works." />
+      <NoticeBanner icon={CloudOff} message={`${cause} Search still works.`} />
     </View>
   );
 }
