@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../test/renderComponent';
 import { SelectField } from './SelectField';
@@ -30,4 +30,17 @@ test('choosing an option reports it once and closes the list', async () => {
 
   expect(onChange.mock.calls).toEqual([['piece']]);
   expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('a screen reader can choose an option without opening the list', async () => {
+  const onChange = jest.fn();
+  await renderComponent(
+    <SelectField label="Unit" options={OPTIONS} value="katori" onChange={onChange} />,
+  );
+
+  await fireEvent(screen.getByRole('button', { name: 'Unit, Katoris' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'piece' },
+  });
+
+  expect(onChange).toHaveBeenCalledWith('piece');
 });

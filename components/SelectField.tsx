@@ -59,6 +59,13 @@ export function SelectField<Value extends string>({
     dropdownRef.current?.open();
   }
 
+  function selectByAction(actionName: string): void {
+    const option = options.find(candidate => candidate.value === actionName);
+    if (option) {
+      onChange(option.value);
+    }
+  }
+
   function renderOption(option: SelectOption<Value>): ReactElement {
     const isSelected = option.value === value;
     return (
@@ -89,7 +96,13 @@ export function SelectField<Value extends string>({
         </Typography>
       )}
       {/* The library's trigger has no role or pressed state, so this one opens its list. */}
-      <Touchable label={`${label}, ${selectedOption?.label ?? placeholder}`} onPress={openList}>
+      <Touchable
+        label={`${label}, ${selectedOption?.label ?? placeholder}`}
+        onPress={openList}
+        // VoiceOver reads the library's list as one element, so each option is also an action here.
+        accessibilityActions={options.map(option => ({ name: option.value, label: option.label }))}
+        onAccessibilityAction={event => selectByAction(event.nativeEvent.actionName)}
+      >
         <View
           className={clsx(
             'min-h-control flex-row items-center gap-2.5 rounded-field border bg-surface px-3.5 py-1',
@@ -120,9 +133,14 @@ export function SelectField<Value extends string>({
           role: 'radiogroup',
           'aria-label': label,
           initialNumToRender: items.length,
+          ListHeaderComponent: (
+            <Typography variant="heading" className="px-4 pb-1 pt-4">
+              {label}
+            </Typography>
+          ),
         }}
         activeColor={palette['surface-muted']}
-        backgroundColor={`${palette.scrim}80`}
+        backgroundColor={`${palette.scrim}99`}
         style={styles.anchor}
         containerStyle={[styles.list, elevation.floating, { backgroundColor: palette.surface }]}
       />
