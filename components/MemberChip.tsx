@@ -9,6 +9,7 @@ interface MemberChipProps {
   /** Null stands for visitors. */
   member: Member | null;
   isSelected: boolean;
+  isMultiple?: boolean;
   onPress: () => void;
 }
 

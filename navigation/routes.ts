@@ -13,7 +13,7 @@ export type TabRoutes = {
 };
 
 /** The screens that open Ingredient search, through `useIngredientPicker`. */
-export type PickerCaller = 'BatchEditor';
+export type PickerCaller = 'BatchEditor' | 'StandaloneFood' | 'ChangeFood';
 
 type PickerResult = { pickedIngredientId?: string };
 
@@ -33,8 +33,9 @@ export type StackRoutes = {
   /** `memberId` is the member who gets a portion of a dish that has no history. */
   LogServing: { batchId?: string; dayKey?: DayKey; memberId?: string } | undefined;
   /** With `isPartOfMeal`, saving returns to the unsaved Log serving form instead of Today. */
-  StandaloneFood: { dayKey?: DayKey; memberId?: string; isPartOfMeal?: boolean } | undefined;
-  ChangeFood: { servingId: string };
+  StandaloneFood:
+    ({ dayKey?: DayKey; memberId?: string; isPartOfMeal?: boolean } & PickerResult) | undefined;
+  ChangeFood: { servingId: string } & PickerResult;
   ServingDetail: { servingId: string };
   MemberEditor: { memberId?: string } | undefined;
   Ingredients: undefined;

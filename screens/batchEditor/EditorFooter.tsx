@@ -6,13 +6,13 @@ import { FooterPanel } from '../../components/FooterPanel';
 import { MedicalNotice } from '../../components/MedicalNotice';
 import { NutritionSummary } from '../../components/NutritionSummary';
 import { Typography } from '../../components/Typography';
+import { useIsSpaceLimited } from '../../components/useIsSpaceLimited';
 import { isResolvedLine } from '../../domain/draft/draftLine';
 import { getDraftYield } from '../../domain/draft/draftYield';
 import { pluralizeNoun } from '../../domain/formats';
 import { scaleNutrients, sumLineNutrients } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';
 import type { DraftProps } from './useBatchDraft';
-import { useIsSpaceLimited } from './useIsSpaceLimited';
 
 interface EditorFooterProps extends DraftProps {
   saveLabel: string;

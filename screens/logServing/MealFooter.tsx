@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { FooterPanel } from '../../components/FooterPanel';
-import { MedicalNotice } from '../../components/MedicalNotice';
-import { NutritionSummary } from '../../components/NutritionSummary';
+import { NutritionFooter } from '../../components/NutritionFooter';
 import { formatLogLabel } from '../../domain/labels';
 import { formatMealPortions, listDishPortions, sumMealNutrients } from '../../domain/mealDraft';
 import { useFormats } from '../../hooks/useFormats';
@@ -22,20 +19,17 @@ export function MealFooter({ draft, isPending, onSubmit }: MealFooterProps): Rea
   const servingCount = dishes.flatMap(listDishPortions).length;
 
   return (
-    <FooterPanel>
-      {/* Here a notice is always in view, and never moves a stepper from under the finger. */}
+    <NutritionFooter
+      nutrients={sumMealNutrients(dishes)}
+      caption={formatMealPortions(dishes, formats) || 'Nothing chosen yet'}
+      action={{
+        label: formatLogLabel(servingCount),
+        isDisabled: servingCount === 0,
+        isPending,
+        onPress: onSubmit,
+      }}
+    >
       {focusedDish && <DishNotice dish={focusedDish} />}
-      <NutritionSummary
-        nutrients={sumMealNutrients(dishes)}
-        caption={formatMealPortions(dishes, formats) || 'Nothing chosen yet'}
-      />
-      <Button
-        label={formatLogLabel(servingCount)}
-        isDisabled={servingCount === 0}
-        isPending={isPending}
-        onPress={onSubmit}
-      />
-      <MedicalNotice />
-    </FooterPanel>
+    </NutritionFooter>
   );
 }

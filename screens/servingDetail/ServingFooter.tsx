@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { FooterPanel } from '../../components/FooterPanel';
-import { MedicalNotice } from '../../components/MedicalNotice';
-import { NutritionSummary } from '../../components/NutritionSummary';
+import { NutritionFooter } from '../../components/NutritionFooter';
 import { YieldNotice } from '../../components/YieldNotice';
 import type { StoredBatch } from '../../domain/entities/batch';
 import type { Serving } from '../../domain/entities/serving';
@@ -37,7 +34,16 @@ export function ServingFooter({
   const availableKatoris = getRemainingKatoris(batch) + serving.katoris;
 
   return (
-    <FooterPanel>
+    <NutritionFooter
+      nutrients={scaleNutrients(serving, shownKatoris / serving.katoris)}
+      caption="in this serving"
+      action={{
+        label: 'Save changes',
+        isDisabled: !hasChanges || !isValid,
+        isPending,
+        onPress: onSubmit,
+      }}
+    >
       {batch.batchType === 'cooked' && shownKatoris > availableKatoris && (
         <YieldNotice
           batch={batch}
@@ -45,17 +51,6 @@ export function ServingFooter({
           requiredYield={getServedKatoris(batch) - serving.katoris + shownKatoris}
         />
       )}
-      <NutritionSummary
-        nutrients={scaleNutrients(serving, shownKatoris / serving.katoris)}
-        caption="in this serving"
-      />
-      <Button
-        label="Save changes"
-        isDisabled={!hasChanges || !isValid}
-        isPending={isPending}
-        onPress={onSubmit}
-      />
-      <MedicalNotice />
-    </FooterPanel>
+    </NutritionFooter>
   );
 }

@@ -1,9 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { FooterPanel } from '../../components/FooterPanel';
-import { MedicalNotice } from '../../components/MedicalNotice';
-import { NutritionSummary } from '../../components/NutritionSummary';
+import type { Button } from '../../components/Button';
+import { NutritionFooter } from '../../components/NutritionFooter';
 import { sumNutrients } from '../../domain/nutrition';
 import type { StandaloneFood } from '../../domain/standaloneFood';
 
@@ -13,10 +11,10 @@ interface FoodFooterProps extends ComponentProps<typeof Button> {
 
 export function FoodFooter({ food, ...buttonProps }: FoodFooterProps): ReactElement {
   return (
-    <FooterPanel>
-      <NutritionSummary nutrients={food?.nutrients ?? sumNutrients([])} caption="for one person" />
-      <Button {...buttonProps} />
-      <MedicalNotice />
-    </FooterPanel>
+    <NutritionFooter
+      nutrients={food?.nutrients ?? sumNutrients([])}
+      caption="for one person"
+      action={buttonProps}
+    />
   );
 }

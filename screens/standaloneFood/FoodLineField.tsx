@@ -1,20 +1,25 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { DishArtwork } from '../../components/artwork/DishArtwork';
 import { Card } from '../../components/Card';
 import { KcalAmount } from '../../components/KcalAmount';
+import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { TextField } from '../../components/TextField';
+import type { InputHandle } from '../../components/ThemedInput';
 import { getDishKind } from '../../domain/dishKind';
 import { formatLineAmount } from '../../domain/lines/formatAmount';
 import { useFormats } from '../../hooks/useFormats';
-import { LineChoices } from './LineChoices';
+import { LineChoices } from '../ingredients/LineChoices';
+import { useIngredientPicker } from '../ingredients/useIngredientPicker';
 import type { FoodEntry } from './useFoodEntry';
 
 const MAX_TEXT_LENGTH = 120;
 
 export function FoodLineField({ entry }: { entry: FoodEntry }): ReactElement {
   const formats = useFormats();
+  const pickIngredient = useIngredientPicker();
+  const inputRef = useRef<InputHandle>(null);
   const { text, parsedLine, food } = entry.line;
   const errorMessage = parsedLine
     ? 'Choose below, or change what you typed.'
@@ -23,6 +28,7 @@ export function FoodLineField({ entry }: { entry: FoodEntry }): ReactElement {
   return (
     <>
       <TextField
+        ref={inputRef}
         label="What did each person have?"
         placeholder="1 banana"
         hint={text === '' ? 'Or 1 katori rice, 1 glass milk, 30 g almonds' : undefined}
@@ -50,11 +56,26 @@ export function FoodLineField({ entry }: { entry: FoodEntry }): ReactElement {
         </Card>
       )}
       {parsedLine?.needsReview && (
-        <LineChoices
-          line={parsedLine}
-          onChoose={entry.correctParsedLine}
-          onEnterKcal={() => entry.changeMode('typed')}
-        />
+        <Card isFlush className="pb-2 pt-3">
+          <LineChoices
+            line={parsedLine}
+            context={entry.context}
+            onChange={entry.correctParsedLine}
+            onSearch={() =>
+              pickIngredient(parsedLine.typedName, ingredient =>
+                entry.correctParsedLine({ ingredient }),
+              )
+            }
+            onEditAmount={() => inputRef.current?.focus()}
+          />
+          {parsedLine.unsure.food && (
+            <LinkButton
+              label="Enter its kcal instead"
+              onPress={() => entry.changeMode('typed')}
+              className="self-start"
+            />
+          )}
+        </Card>
       )}
     </>
   );

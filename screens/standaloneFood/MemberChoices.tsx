@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceChip } from '../../components/ChoiceChip';
-import { MemberAvatar } from '../../components/MemberAvatar';
+import { MemberChip } from '../../components/MemberChip';
 import { Section } from '../../components/Section';
-import { getMemberLabel } from '../../domain/labels';
 import { useActiveMembers } from '../../hooks/useMembers';
 
 interface MemberChoicesProps {
@@ -31,10 +29,9 @@ export function MemberChoices({ memberIds, onChange }: MemberChoicesProps): Reac
           const memberId = member?.id ?? null;
           const isSelected = memberIds.includes(memberId);
           return (
-            <ChoiceChip
+            <MemberChip
               key={String(memberId)}
-              label={getMemberLabel(member)}
-              leading={<MemberAvatar member={member} size="small" />}
+              member={member}
               isMultiple
               isSelected={isSelected}
               onPress={() =>

@@ -28,6 +28,7 @@ interface LineState {
 }
 
 export interface FoodEntry {
+  context: ParseContext;
   mode: EntryMode;
   line: LineState;
   typedForm: UseFormReturn<TypedFoodValues, unknown, StandaloneFood>;
@@ -75,6 +76,7 @@ export function useFoodEntry(context: ParseContext, initialFood?: StandaloneFood
   }
 
   return {
+    context,
     mode,
     line,
     typedForm,

@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './editor';
+
 export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export function getBatchTile(page: Page, dishName: string) {
   return page.getByRole('radio', { name: new RegExp(`^${dishName},`) });
 }
 
+/** Of two batches of one dish, this chooses the newer. */
 export function chooseBatch(page: Page, dishName: string) {
-  return getBatchTile(page, dishName).click();
+  return getBatchTile(page, dishName).first().click();
 }
 
 export function getMemberCard(page: Page, memberName: string) {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 
 const MIN_WINDOW_HEIGHT = 560;
 
