@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useSession } from '../contexts/SessionContext';
 import type { Session } from '../services/session/session';
@@ -9,13 +10,20 @@ export type SessionMutation<Variables = void, Result = void> = UseMutationResult
   Variables
 >;
 
-/** Runs a session's action. The caller shows its `error` with `describeRequestError`. */
+/**
+ * Runs a session's action. The caller shows its `error` with `describeRequestError`. A call during
+ * the action joins it, so a double tap never sends two codes or starts two payments.
+ */
 export function useSessionMutation<Variables = void, Result = void>(
   runAction: (session: Session, variables: Variables) => Promise<Result>,
 ): SessionMutation<Variables, Result> {
   const session = useSession();
+  const runningAction = useRef<Promise<Result> | null>(null);
   return useMutation({
-    mutationFn: variables => runAction(session, variables),
+    mutationFn: variables =>
+      (runningAction.current ??= runAction(session, variables).finally(() => {
+        runningAction.current = null;
+      })),
     onError: error => session.reportUnexpectedError(error),
   });
 }

@@ -10,7 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useAccount } from '../../hooks/useAccount';
-import { useSyncNow } from '../../hooks/useBackup';
+import { useSyncNow, useSyncStatus } from '../../hooks/useBackup';
 import { usePlusStatus } from '../../hooks/usePlus';
 import { useBackupDescription } from '../backup/useBackupDescription';
 import { SignOutSheet } from './SignOutSheet';
@@ -31,12 +31,13 @@ export function AccountSection(): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
   const hasPlus = usePlusStatus() === 'active';
+  const { mergeQuestion } = useSyncStatus();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
     <Section title="Account">
       <DividedList>
-        {hasPlus && <SyncNowRow />}
+        {hasPlus && !mergeQuestion && <SyncNowRow />}
         {account ? (
           <ListRow
             title="Sign out"
@@ -56,7 +57,7 @@ export function AccountSection(): ReactElement {
         <ListRow
           title="Delete account"
           titleColor="danger"
-          subtitle={account ? 'Erases your backup and this phone' : 'Erases this phone’s ledger'}
+          subtitle={account ? 'Erases your ledger and its backup' : 'Erases your ledger'}
           leading={<IconTile icon={Trash} tone="danger" />}
           hasChevron
           onPress={() => navigation.navigate('DeleteAccount')}

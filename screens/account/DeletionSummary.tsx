@@ -44,7 +44,7 @@ export function DeletionSummary(): ReactElement {
       {account ? (
         <NoticeBanner
           icon={CreditCard}
-          message="If you pay for Plus, it is not refunded or cancelled. Cancel it in your app store, or billing continues."
+          message="Plus is not refunded or cancelled. If you have it, cancel it in your app store, or billing continues."
           action={{ label: 'Open store', onPress: openSubscriptions }}
         />
       ) : (

@@ -24,7 +24,7 @@ export function LedgerChoiceSheet({
 
   function getChoiceProps(choice: LedgerChoice): { isPending: boolean; onPress: () => void } {
     return {
-      isPending: signOut.isPending,
+      isPending: signOut.isPending && signOut.variables === choice,
       onPress: () => signOut.mutate(choice, { onSuccess: sheetProps.onClose }),
     };
   }

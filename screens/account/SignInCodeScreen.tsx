@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FooterPanel } from '../../components/FooterPanel';
 import { LinkButton } from '../../components/LinkButton';
+import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { showToast } from '../../components/toast';
 import { Typography } from '../../components/Typography';
 import { CODE_LENGTH } from '../../domain/signInInput';
 import { useSignIn } from '../../hooks/useAccount';
@@ -25,6 +25,10 @@ function isSpentCodeFailure(failureCode: FailureCode | null): boolean {
   return failureCode === 'code_expired' || failureCode === 'code_attempts_exhausted';
 }
 
+function isRefusedCodeFailure(failureCode: FailureCode | null): boolean {
+  return failureCode === 'wrong_code' || isSpentCodeFailure(failureCode);
+}
+
 export function SignInCodeScreen({
   navigation,
   route,
@@ -33,19 +37,20 @@ export function SignInCodeScreen({
   const [code, setCode] = useState('');
   const signIn = useSignIn();
   const isFirstRun = useAllMembers().length === 0;
+  const failureCode = getFailureCode(signIn.error);
+  const errorMessage = signIn.isError ? describeRequestError(signIn.error) : undefined;
+  const isCodeRefused = isRefusedCodeFailure(failureCode);
 
   function handleSuccess(): void {
     // On a first run, the root navigator moves on by itself.
     if (!isFirstRun) {
-      showToast({ message: 'Signed in' });
       navigation.pop(SIGN_IN_SCREEN_COUNT);
     }
   }
 
   /** Keeps the digits after a network failure, when the same code can be sent again. */
   function handleError(error: Error): void {
-    const failureCode = getFailureCode(error);
-    if (failureCode === 'wrong_code' || isSpentCodeFailure(failureCode)) {
+    if (isRefusedCodeFailure(getFailureCode(error))) {
       setCode('');
     }
   }
@@ -91,18 +96,18 @@ export function SignInCodeScreen({
       }
     >
       <PageIntro title="Check your email">
-        We sent a 6-digit code to <Typography variant="bodyBold">{email}</Typography>. It works for
-        10 minutes.
+        Enter the 6-digit code that we sent to <Typography variant="bodyBold">{email}</Typography>
       </PageIntro>
       <CodeField
         code={code}
-        error={signIn.isError ? describeRequestError(signIn.error) : undefined}
+        error={isCodeRefused ? errorMessage : undefined}
         onChange={changeCode}
         onSubmit={() => submitCode(code)}
       />
+      {errorMessage && !isCodeRefused && <NoticeBanner tone="danger" message={errorMessage} />}
       <ResendCodeLink
         email={email}
-        isCodeSpent={isSpentCodeFailure(getFailureCode(signIn.error))}
+        isCodeSpent={isSpentCodeFailure(failureCode)}
         onResent={() => {
           setCode('');
           signIn.reset();

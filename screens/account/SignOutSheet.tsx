@@ -4,24 +4,41 @@ import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Typography } from '../../components/Typography';
+import type { Formats } from '../../domain/formats';
 import { useSyncStatus } from '../../hooks/useBackup';
 import { useFormats } from '../../hooks/useFormats';
+import type { SyncStatus } from '../../services/sync/syncStatus';
 import { formatChangeCount } from '../backup/describeBackup';
 import { LedgerChoiceSheet } from './LedgerChoiceSheet';
 
-function BackupWarning(): ReactElement {
-  const formats = useFormats();
-  const { phase, pendingCount, rejectedCount } = useSyncStatus();
-  const unsavedCount = pendingCount + rejectedCount;
-
-  if (phase === 'backedUp' && unsavedCount === 0) {
-    return <NoticeBanner tone="success" icon={CloudCheck} message="Everything is backed up." />;
+/** Returns null if the backup is known to be complete. */
+function describeBackupGap(status: SyncStatus, formats: Formats): string | null {
+  const changeCount = status.pendingCount + status.rejectedCount;
+  if (changeCount > 0) {
+    const verb = changeCount === 1 ? 'isn’t' : 'aren’t';
+    return `${formatChangeCount(changeCount, formats)} ${verb} backed up.`;
   }
-  const message =
-    phase !== 'stopped' && unsavedCount > 0
-      ? `${formatChangeCount(unsavedCount, formats)} ${unsavedCount === 1 ? 'isn’t' : 'aren’t'} backed up, and will be lost if you remove the ledger.`
-      : 'Your ledger isn’t fully backed up. If you remove it, what is only on this phone is lost.';
-  return <NoticeBanner icon={TriangleAlert} message={message} />;
+  switch (status.phase) {
+    case 'backedUp':
+      return null;
+    case 'stopped':
+    case 'needsMergeChoice':
+      return 'This ledger isn’t being backed up.';
+    default:
+      return 'We can’t check your backup right now.';
+  }
+}
+
+function BackupWarning(): ReactElement {
+  const gap = describeBackupGap(useSyncStatus(), useFormats());
+  return gap ? (
+    <NoticeBanner
+      icon={TriangleAlert}
+      message={`${gap} If you remove the ledger, whatever is only on this phone is lost.`}
+    />
+  ) : (
+    <NoticeBanner tone="success" icon={CloudCheck} message="Everything is backed up." />
+  );
 }
 
 interface SignOutSheetProps {
@@ -33,8 +50,7 @@ export function SignOutSheet(sheetProps: SignOutSheetProps): ReactElement {
   return (
     <LedgerChoiceSheet title="Sign out?" {...sheetProps}>
       <Typography color="foreground-muted">
-        You can keep using your ledger here as a guest, or remove it from this phone. Your account
-        stays as it is.
+        Sign out and carry on as a guest, or sign out and remove the ledger from this phone.
       </Typography>
       <BackupWarning />
     </LedgerChoiceSheet>

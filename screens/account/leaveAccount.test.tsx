@@ -24,7 +24,7 @@ describe('sign-out', () => {
 
     await pressButton(/^Sign out,/);
 
-    expect(await screen.findByText(/isn’t fully backed up/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn’t being backed up/)).toBeOnTheScreen();
   });
 
   test('counts the changes that are still waiting', async () => {

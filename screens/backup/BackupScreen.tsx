@@ -15,7 +15,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useSyncNow, useSyncStatus } from '../../hooks/useBackup';
 import { usePlusStatus } from '../../hooks/usePlus';
 import type { StackRouteProps } from '../../navigation/routes';
-import { useValidityText } from '../upgrade/useValidityText';
+import { usePlusEndDate } from '../upgrade/usePlusEndDate';
 import { MergeSheet } from './MergeSheet';
 import { RestoreProgress } from './RestoreProgress';
 import { useBackupDescription } from './useBackupDescription';
@@ -46,7 +46,8 @@ function BackupAction({ onRenew }: { onRenew: () => void }): ReactElement {
 
 export function BackupScreen({ navigation }: StackRouteProps<'Backup'>): ReactElement {
   const account = useAccount();
-  const validityText = useValidityText();
+  const hasPlus = usePlusStatus() === 'active';
+  const endDate = usePlusEndDate();
   const { icon, tone, summary, explanation } = useBackupDescription();
   const openUpgrade = (): void => navigation.navigate('Upgrade');
 
@@ -55,7 +56,7 @@ export function BackupScreen({ navigation }: StackRouteProps<'Backup'>): ReactEl
       <Card className="gap-5">
         <View role="status" aria-live="polite" className="items-center gap-1.5 pt-3">
           <IconTile icon={icon} tone={tone} size="large" />
-          <Typography variant="figure" className="pt-2 text-center">
+          <Typography variant="heading" className="pt-2 text-center">
             {summary}
           </Typography>
           <Typography variant="secondary" color="foreground-muted" className="max-w-72 text-center">
@@ -67,16 +68,18 @@ export function BackupScreen({ navigation }: StackRouteProps<'Backup'>): ReactEl
       <DividedList>
         <ListRow
           title="Degchi Plus"
-          subtitle={validityText}
+          subtitle={hasPlus ? `Paid until ${endDate}` : 'Not active'}
           leading={<IconTile icon={Sparkles} />}
           hasChevron
           onPress={openUpgrade}
         />
-        <ListRow
-          title="Add another phone"
-          subtitle={`Install Degchi on it and sign in as ${account?.email}`}
-          leading={<IconTile icon={Smartphone} />}
-        />
+        {hasPlus && account && (
+          <ListRow
+            title="Add another phone"
+            subtitle={`Install Degchi on it and sign in as ${account.email}`}
+            leading={<IconTile icon={Smartphone} />}
+          />
+        )}
       </DividedList>
     </Screen>
   );

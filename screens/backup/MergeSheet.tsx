@@ -17,7 +17,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { describeRequestError } from '../../services/requestMessages';
 
 const WITH_BACKUP = {
-  title: 'This account already has a ledger',
+  title: 'This account has a backup',
   combine: {
     icon: Merge,
     title: 'Combine both',
@@ -78,7 +78,7 @@ export function MergeSheet({ isOpen, onClose }: MergeSheetProps): ReactElement |
       <Typography color="foreground-muted">
         {isBackupEmpty
           ? 'It was last synced with a different account. Nothing is uploaded until you choose.'
-          : `Its backup has ${formatCount(backup.memberCount, 'member')}, ${formatCount(backup.batchCount, 'pot')} and ${formatCount(backup.servingCount, 'serving')}. This phone has entries of its own.`}
+          : `It holds ${formatCount(backup.memberCount, 'member')}, ${formatCount(backup.batchCount, 'pot')} and ${formatCount(backup.servingCount, 'serving')}. This phone has entries of its own.`}
       </Typography>
       <DividedList>
         <ListRow

@@ -11,15 +11,16 @@ import { useWebLinks } from '../../hooks/useWebLinks';
 import { FooterHeading } from './FooterHeading';
 import { PendingPurchase } from './PendingPurchase';
 import { PlusOffer } from './PlusOffer';
+import { usePlusEndDate } from './usePlusEndDate';
 import { useUpgradeActions } from './useUpgradeActions';
-import { useValidityText } from './useValidityText';
 
 function ActivePlan(): ReactElement {
   const navigation = useNavigation();
+  const endDate = usePlusEndDate();
   return (
     <>
       <FooterHeading title="Plus is active">
-        {`${useValidityText()}. It renews then, unless you cancel it in your app store.`}
+        {`Paid until ${endDate}. It renews unless you cancel in your app store.`}
       </FooterHeading>
       <Button label="Done" onPress={navigation.goBack} />
     </>

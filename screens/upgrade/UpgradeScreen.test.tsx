@@ -41,7 +41,7 @@ describe('buying Plus', () => {
   });
 
   test.each([
-    ['success', /Active until Monday, 10 January 2028/],
+    ['success', /Paid until Monday, 10 January 2028/],
     ['cancel', /Purchase cancelled/],
     ['failure', /didn’t go through/],
   ])('the store behavior %s shows %s', async (behavior, expectedText) => {
@@ -155,4 +155,15 @@ describe('when Plus ends', () => {
     await pressButton('Close');
     expect(await screen.findByText(EXPIRED_TITLE)).toBeOnTheScreen();
   });
+});
+
+test('a double tap on Get Plus starts one payment', async () => {
+  const { billing } = await renderOffer();
+  const { onClick } = screen.getByRole('button', { name: 'Get Plus' }).props;
+  const event = { nativeEvent: {} };
+
+  await act(() => [onClick(event), onClick(event)]);
+
+  await screen.findByText('Plus is active');
+  expect(billing.state.receipts).toHaveLength(1);
 });
