@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type DishDescription, getDishKind } from '../domain/dishKind';
+import { useIsLargeText } from '../theme/typography';
 import { DishArtwork } from './artwork/DishArtwork';
 import { Typography } from './Typography';
 
@@ -15,10 +17,11 @@ interface DishHeadingProps {
 }
 
 export function DishHeading({ dish, caption, children }: DishHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-4 pb-1">
+    <View className={clsx('gap-4 pb-1', !isLargeText && 'flex-row items-center')}>
       <DishArtwork kind={getDishKind(dish)} size={104} />
-      <View className="flex-1 items-start gap-1">
+      <View className={clsx('items-start gap-1', !isLargeText && 'flex-1')}>
         <Typography
           role="heading"
           variant={dish.dishName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}

@@ -32,8 +32,10 @@ export function ServingRow({
   const hasDate = todayKey !== undefined && getDayKey(serving.servedAt) !== todayKey;
   const details = [
     isDishTitle && memberLabel,
-    // A standalone batch always has one piece for each member, which says nothing about the food.
-    serving.batchType === 'cooked' && formats.formatPortions(serving.katoris, serving.portionUnit),
+    // A standalone batch's piece is one person's portion, which says nothing about the food.
+    serving.batchType === 'cooked'
+      ? formats.formatPortions(serving.katoris, serving.portionUnit)
+      : serving.katoris !== 1 && `${formats.formatDecimal(serving.katoris)} portions`,
     hasDate
       ? formats.formatDayAndTime(serving.servedAt, todayKey)
       : formats.formatTime(serving.servedAt),

@@ -91,7 +91,7 @@ export function YieldCorrectionSheet({
         {hasOutdatedServings(batch, fields) && (
           <ListRow
             title="Update earlier servings"
-            subtitle={`They ${shouldRecomputeServings ? 'change from' : 'stay at'} ${formatPortionKcal(batch)} kcal a ${batch.portionUnit}`}
+            subtitle={`From ${formatPortionKcal(batch)} to ${formatPortionKcal(fields)} kcal a ${batch.portionUnit}`}
             control={
               <ToggleSwitch
                 label="Update earlier servings"

@@ -20,7 +20,7 @@ const KEYWORDS: [DishKind, string][] = [
   [
     'curry',
     `curry rajma chole chhole chana chickpea lobia rasam korma makhani jhol kuzhambu paneer chicken
-     usal mutton fish prawn egg soup राजमा छोले चना पनीर`,
+     usal mutton fish prawn egg soup thali meal lunch dinner राजमा छोले चना पनीर`,
   ],
   [
     'sabzi',

@@ -7,7 +7,8 @@ import { normalizeText } from '../domain/text';
 import { cacheKeys } from './cacheKeys';
 import { useLedgerQuery } from './useLedgerQuery';
 
-const DISH_COUNT = 6;
+/** A household cooks about six dishes a day, so this reaches back to yesterday's. */
+const DISH_COUNT = 10;
 
 interface EarlierDishesQuery {
   data: StoredBatch[] | undefined;

@@ -3,13 +3,13 @@ import { useWindowDimensions } from 'react-native';
 
 import { HorizontalScroller } from '../../components/HorizontalScroller';
 import tokens from '../../theme/tokens.json';
-import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { useIsLargeText } from '../../theme/typography';
 import { BatchTile } from './BatchTile';
 import type { MealDraft } from './useMealDraft';
 
-const COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNT = 3;
 const TILE_GAP = 8;
-/** Narrows the tiles so that the edge of the fourth one shows. */
+/** Narrows the tiles so that the edge of the next one shows. */
 const NEXT_TILE_PEEK = 24;
 
 interface BatchPickerProps {
@@ -19,10 +19,11 @@ interface BatchPickerProps {
 }
 
 export function BatchPicker({ draft, firstBatchId }: BatchPickerProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const peekWidth = draft.dishes.length > COLUMN_COUNT ? NEXT_TILE_PEEK : 0;
-  const rowWidth = width - 2 * tokens.sizes.page - (COLUMN_COUNT - 1) * TILE_GAP - peekWidth;
-  const tileWidth = (rowWidth / COLUMN_COUNT) * (fontScale > COMPACT_FONT_SCALE ? fontScale : 1);
+  const contentWidth = useWindowDimensions().width - 2 * tokens.sizes.page;
+  const maxColumnCount = useIsLargeText() ? 1 : MAX_COLUMN_COUNT;
+  const columnCount = Math.min(draft.dishes.length, maxColumnCount);
+  const peekWidth = draft.dishes.length > columnCount ? NEXT_TILE_PEEK : 0;
+  const tileWidth = (contentWidth - (columnCount - 1) * TILE_GAP - peekWidth) / columnCount;
   const dishes = [
     ...draft.dishes.filter(dish => dish.batch.id === firstBatchId),
     ...draft.dishes.filter(dish => dish.batch.id !== firstBatchId),
@@ -35,6 +36,7 @@ export function BatchPicker({ draft, firstBatchId }: BatchPickerProps): ReactEle
           key={dish.batch.id}
           dish={dish}
           width={tileWidth}
+          isWide={columnCount === 1}
           isFocused={dish === draft.focusedDish}
           onPress={() => draft.chooseBatch(dish.batch.id)}
         />

@@ -19,11 +19,19 @@ import { useTodayKey } from '../../hooks/useTodayKey';
 interface BatchTileProps {
   dish: MealDish;
   width: number;
+  /** Puts the drawing beside the text instead of above it. */
+  isWide: boolean;
   isFocused: boolean;
   onPress: () => void;
 }
 
-export function BatchTile({ dish, width, isFocused, onPress }: BatchTileProps): ReactElement {
+export function BatchTile({
+  dish,
+  width,
+  isWide,
+  isFocused,
+  onPress,
+}: BatchTileProps): ReactElement {
   const { formatDecimal, formatPortions, formatShortDate } = useFormats();
   const { batch } = dish;
   const katoris = sumDishKatoris(dish);
@@ -33,6 +41,7 @@ export function BatchTile({ dish, width, isFocused, onPress }: BatchTileProps): 
   const dateText = cookedDayKey !== useTodayKey() && formatShortDate(cookedDayKey);
   const details = [`${formatDecimal(batch.remainingKatoris)} left`, dateText].filter(Boolean);
   const chosenText = katoris > 0 && `serving ${formatPortions(katoris, batch.portionUnit)}`;
+  const alignmentClass = isWide ? 'text-left' : 'text-center';
 
   return (
     <Touchable
@@ -41,22 +50,26 @@ export function BatchTile({ dish, width, isFocused, onPress }: BatchTileProps): 
       aria-checked={isFocused}
       onPress={onPress}
       className={clsx(
-        'items-center rounded-card border-2 px-1 pb-2.5 pt-2',
+        'items-center rounded-card border-2 py-2',
+        isWide ? 'flex-row gap-3 pl-3 pr-10' : 'px-1',
         isFocused ? 'border-primary bg-primary-muted' : 'border-surface bg-surface',
       )}
       style={{ width }}
     >
       <DishArtwork kind={getDishKind(batch)} size={54} />
-      <Typography variant="itemTitle" numberOfLines={2} className="max-w-full text-center">
-        {batch.dishName}
-      </Typography>
-      <Typography variant="caption" color="foreground-muted" className="text-center">
-        {details.join(' · ')}
-      </Typography>
+      <View className="max-w-full shrink">
+        <Typography variant="itemTitle" numberOfLines={2} className={alignmentClass}>
+          {batch.dishName}
+        </Typography>
+        <Typography variant="caption" color="foreground-muted" className={alignmentClass}>
+          {details.join(' · ')}
+        </Typography>
+      </View>
       {(katoris > 0 || hasError) && (
         <View
           className={clsx(
-            'absolute right-1 top-1 min-h-6 min-w-6 items-center justify-center rounded-full px-1.5',
+            'absolute min-h-6 min-w-6 items-center justify-center rounded-full px-1.5',
+            isWide ? 'right-3' : 'right-1 top-1',
             hasError ? 'bg-danger' : 'bg-primary',
           )}
         >

@@ -12,6 +12,7 @@ import { isPortionCount } from '../../domain/mealDraft';
 import { getPortionNutrients } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';
 import { describeInvalidCount } from '../../services/errorMessages';
+import { useIsLargeText } from '../../theme/typography';
 
 interface MemberCountRowProps {
   /** Null for visitors. */
@@ -28,16 +29,18 @@ export function MemberCountRow({
   onChange,
 }: MemberCountRowProps): ReactElement {
   const formats = useFormats();
+  const isLargeText = useIsLargeText();
   const label = getMemberLabel(member);
   const kcalText = isPortionCount(count)
     ? `${formats.formatInteger(getPortionNutrients(batch, count).kcal)} kcal`
     : 'None';
 
   return (
-    <View className="gap-1 py-1.5">
-      <View className="flex-row items-center gap-3">
+    <View className="py-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <MemberAvatar member={member} />
-        <View accessible className="flex-1">
+        {/* Large text takes the whole line, and the stepper wraps below it. */}
+        <View accessible className={isLargeText ? 'grow basis-2/3' : 'flex-1'}>
           <Typography variant="bodyStrong">{label}</Typography>
           <Typography variant="caption" color="foreground-muted">
             {kcalText}

@@ -42,7 +42,7 @@ export function TypedFoodFields({ form }: { form: FoodEntry['typedForm'] }): Rea
         ))}
       </View>
       <Typography variant="caption" color="foreground-muted">
-        Protein, carbs and fat are optional. Left blank, they count as 0.
+        These three are optional. A blank counts as 0.
       </Typography>
     </>
   );
