@@ -81,9 +81,16 @@ export function toLineFormValues(subject: LineSubject, formats: Formats): LineFo
 }
 
 export function createLineFormSchema(
-  { id, ingredient }: Pick<LineInput, 'id' | 'ingredient'>,
-  { locale, measures }: { locale: string; measures: KitchenMeasures },
+  subject: LineSubject,
+  { locale, measures, formats }: { locale: string; measures: KitchenMeasures; formats: Formats },
 ): z.ZodType<BatchIngredient, LineFormValues> {
+  const { id, ingredient } = subject;
+  /** An untouched field keeps its exact value: a third of a cup must not become 0.33. */
+  const parseField = (text: string, exactValue?: number | null): number | null =>
+    exactValue && text === formats.formatInputNumber(exactValue)
+      ? exactValue
+      : parseNumber(text, locale);
+
   return valuesSchema.transform(({ unit, ...texts }, context) => {
     const rejectField = (field: keyof LineFormValues, message: string): never => {
       context.addIssue({ code: 'custom', path: [field], message });
@@ -92,8 +99,8 @@ export function createLineFormSchema(
     if (unit === 'unmeasured') {
       return createBatchIngredient({ id, ingredient, quantity: null, unit: null }, measures);
     }
-    const quantity = parseNumber(texts.quantity, locale);
-    const gramsPerUnit = parseNumber(texts.gramsPerUnit, locale);
+    const quantity = parseField(texts.quantity, subject.quantity);
+    const gramsPerUnit = parseField(texts.gramsPerUnit, subject.gramsPerUnit);
     if (!quantity) {
       return rejectField('quantity', 'Enter a number above 0.');
     }

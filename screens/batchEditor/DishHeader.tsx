@@ -25,35 +25,32 @@ export function DishHeader({ state, inputRef, error, onSubmit }: DishHeaderProps
   const isBlank = draft.dishName === '' && draft.lines.length === 0;
 
   return (
-    <View>
-      <View className="flex-row items-center gap-3">
-        <DishArtwork kind={isBlank ? 'empty' : getDishKind({ ...draft, lines })} size={64} />
-        <View className="flex-1">
-          <ThemedInput
-            ref={inputRef}
-            label="Dish name"
-            placeholder="What’s cooking?"
-            variant={draft.dishName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'figure'}
-            value={draft.dishName}
-            onChangeText={dishName => updateDraft({ dishName })}
-            accessibilityHint={error}
-            autoFocus={isBlank}
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={onSubmit}
-            className="z-10 w-full py-0"
-          />
-          <FieldError message={error} />
-          <View className={error ? undefined : '-mb-1 -mt-3.5'}>
-            <DateTimeRow
-              label="Cooked"
-              variant="inline"
-              value={draft.cookedAt}
-              onChange={cookedAt => updateDraft({ cookedAt })}
-            />
-          </View>
-        </View>
+    <View className="-mb-2 -mt-1 flex-row items-center gap-3">
+      <DishArtwork kind={isBlank ? 'empty' : getDishKind({ ...draft, lines })} size={64} />
+      <View className="flex-1">
+        <ThemedInput
+          ref={inputRef}
+          label="Dish name"
+          placeholder="What’s cooking?"
+          variant={draft.dishName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'figure'}
+          value={draft.dishName}
+          onChangeText={dishName => updateDraft({ dishName })}
+          accessibilityHint={error}
+          autoFocus={isBlank}
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={onSubmit}
+          className="w-full pb-0 pt-3.5"
+        />
+        <FieldError message={error} />
+
+        <DateTimeRow
+          label="Cooked"
+          variant="inline"
+          value={draft.cookedAt}
+          onChange={cookedAt => updateDraft({ cookedAt })}
+        />
       </View>
     </View>
   );

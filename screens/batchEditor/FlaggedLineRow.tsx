@@ -22,7 +22,7 @@ export function FlaggedLineRow({ line, context, actions }: FlaggedLineRowProps):
     <View
       role="group"
       aria-label={line.text}
-      className="-mx-2 my-2 rounded-field bg-warning-muted pb-1.5 pl-2"
+      className="-mx-2 mt-2 rounded-field bg-warning-muted pb-1.5 pl-2"
     >
       <View className="flex-row items-center gap-2">
         <Icon glyph={CircleAlert} color="warning" size={18} />

@@ -48,12 +48,8 @@ export function LineField({
       label="Add an ingredient"
       isLabelHidden
       icon={Plus}
-      placeholder={lines.length === 0 ? '2 katori toor dal' : 'Next ingredient'}
-      hint={
-        lines.length === 0
-          ? 'Type it the way you say it, in English or Hindi. Or search.'
-          : undefined
-      }
+      placeholder={lines.length === 0 ? 'e.g. 2 katori toor dal' : 'Next ingredient'}
+      hint={lines.length === 0 ? 'Type it the way you say it, in English or Hindi.' : undefined}
       value={lineText}
       onChangeText={text => state.updateDraft({ lineText: text })}
       error={getListError(list, lines.length, context.locale) ?? error}

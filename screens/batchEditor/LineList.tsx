@@ -19,14 +19,14 @@ export const LineList = memo(function LineListView({
 }: LineListProps): ReactElement {
   return (
     <>
-      {lines.map(line => (
+      {lines.map((line, index) => (
         <Fragment key={line.id}>
           {isFlaggedLine(line) ? (
             <FlaggedLineRow line={line} {...rowProps} />
           ) : (
             <ResolvedLineRow line={line} {...rowProps} />
           )}
-          <RowSeparator />
+          {!lines.slice(index, index + 2).some(isFlaggedLine) && <RowSeparator />}
         </Fragment>
       ))}
     </>

@@ -27,7 +27,7 @@ export interface LineForm {
 
 export function useLineForm(subject: LineSubject, context: ParseContext): LineForm {
   const formats = useFormats();
-  const schema = createLineFormSchema(subject, context);
+  const schema = createLineFormSchema(subject, { ...context, formats });
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: toLineFormValues(subject, formats),
