@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import type { PortionUnit } from '../domain/entities/batch';
 import { limits } from '../domain/limits';
 import { getPortionStep } from '../domain/usualPortions';
 import { Stepper } from './Stepper';
 
-interface PortionStepperProps {
-  label: string;
+interface PortionStepperProps extends Omit<
+  ComponentProps<typeof Stepper>,
+  'step' | 'max' | 'inputMode'
+> {
   unit: PortionUnit;
-  value: number | null;
-  min: number;
-  onChange: (value: number | null) => void;
 }
 
 /** It goes past a batch's remainder, so that the form can offer to correct the yield. */

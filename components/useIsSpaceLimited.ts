@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-import { COMPACT_FONT_SCALE } from '../theme/typography';
+import { useIsLargeText } from '../theme/typography';
 
 const MIN_WINDOW_HEIGHT = 560;
 
@@ -15,7 +15,8 @@ function subscribeToKeyboard(listener: () => void): () => void {
 
 /** Whether the keyboard, a short window or large text leaves little room for the form. */
 export function useIsSpaceLimited(): boolean {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  return isKeyboardVisible || height < MIN_WINDOW_HEIGHT || fontScale > COMPACT_FONT_SCALE;
+  return isKeyboardVisible || height < MIN_WINDOW_HEIGHT || isLargeText;
 }

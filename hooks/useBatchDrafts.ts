@@ -18,19 +18,25 @@ export interface EditorSource {
   storedDraft: StoredDraft | null;
 }
 
-/** Reads once for each opening of the editor, so no later change can replace the form. */
+/**
+ * Reads once for each opening of the editor, so no later change can replace the form.
+ * The data is null if the requested batch is deleted.
+ */
 export function useEditorSource(
   batchId?: string,
   sourceBatchId?: string,
-): UseQueryResult<EditorSource> {
+): UseQueryResult<EditorSource | null> {
   const { database, keyValueStore } = useLedgerStore();
   return useQuery({
     queryKey: cacheKeys.editorSource(batchId, sourceBatchId),
-    queryFn: async () => ({
-      batch: batchId ? await findBatch(database, batchId) : null,
-      sourceBatch: sourceBatchId ? await findBatch(database, sourceBatchId) : null,
-      storedDraft: await readBatchDraft(keyValueStore, batchId),
-    }),
+    queryFn: async () => {
+      const batch = batchId ? await findBatch(database, batchId) : null;
+      const sourceBatch = sourceBatchId ? await findBatch(database, sourceBatchId) : null;
+      const isDeleted = (batchId && !batch) || (sourceBatchId && !sourceBatch);
+      return isDeleted
+        ? null
+        : { batch, sourceBatch, storedDraft: await readBatchDraft(keyValueStore, batchId) };
+    },
     gcTime: 0,
   });
 }

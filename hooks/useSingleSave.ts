@@ -8,7 +8,7 @@ import type { LedgerMutation } from './useLedgerMutation';
  */
 export function useSingleSave<Variables, Result>(
   mutation: LedgerMutation<Variables, Result>,
-  onSaved?: (variables: Variables) => void,
+  onSaved?: (variables: Variables, result: Result) => void,
 ): (variables: Variables) => void {
   const isStarted = useRef(false);
   return variables => {
@@ -17,7 +17,7 @@ export function useSingleSave<Variables, Result>(
     }
     isStarted.current = true;
     mutation.mutate(variables, {
-      onSuccess: () => onSaved?.(variables),
+      onSuccess: result => onSaved?.(variables, result),
       onError: () => {
         isStarted.current = false;
       },

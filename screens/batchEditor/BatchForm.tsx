@@ -30,7 +30,7 @@ interface BatchFormProps {
 }
 
 export function BatchForm({ header, source, context }: BatchFormProps): ReactElement {
-  const { batch, storedDraft } = source;
+  const { batch, storedDraft, dayKey } = source;
   const navigation = useNavigation();
   const { generateId } = useServices();
   const validationContext = { ...context, formats: useFormats(), batch };
@@ -52,7 +52,7 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
     state.deleteStoredDraft();
     guard.allowExit();
     navigation.dispatch(
-      batch ? StackActions.pop() : StackActions.replace('BatchDetail', { batchId }),
+      batch ? StackActions.pop() : StackActions.replace('BatchDetail', { batchId, dayKey }),
     );
   }
 

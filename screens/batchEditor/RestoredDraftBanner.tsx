@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, useState } from 'react';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { showToast } from '../../components/toast';
+import { showUndoToast } from '../../components/toast';
 import type { DraftState } from './useBatchDraft';
 
 interface RestoredDraftBannerProps {
@@ -25,7 +25,7 @@ export function RestoredDraftBanner({
     };
     setDraft(initialDraft);
     setIsCleared(true);
-    showToast({ message: 'Draft cleared', action: { label: 'Undo', onPress: undoClear } });
+    showUndoToast('Draft cleared', undoClear);
   }
 
   if (isCleared) {

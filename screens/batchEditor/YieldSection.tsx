@@ -3,17 +3,16 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
+import { PortionStepper } from '../../components/PortionStepper';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
-import { Stepper } from '../../components/Stepper';
 import { TextField } from '../../components/TextField';
 import type { InputHandle } from '../../components/ThemedInput';
 import { Typography } from '../../components/Typography';
 import { getDraftYield, toggleYieldMode } from '../../domain/draft/draftYield';
 import type { PortionUnit } from '../../domain/entities/batch';
-import { limits } from '../../domain/limits';
-import { PORTION_STEP } from '../../domain/portions';
 import { getUnitMl } from '../../domain/units';
+import { getPortionStep } from '../../domain/usualPortions';
 import { useFormats } from '../../hooks/useFormats';
 import type { DraftProps } from './useBatchDraft';
 
@@ -43,7 +42,6 @@ export function YieldSection({
   const { formatPortions } = useFormats();
   const isVolume = draft.yieldMode === 'volume';
   const yieldKatori = getDraftYield(draft, context);
-  const step = portionUnit === 'piece' ? 1 : PORTION_STEP;
 
   function describeYield(portionCount: number): string | null {
     const portions = formatPortions(portionCount, portionUnit);
@@ -78,15 +76,14 @@ export function YieldSection({
               className="grow basis-28"
             />
           ) : (
-            <Stepper
+            <PortionStepper
               inputRef={inputRef}
               label="Amount made"
               placeholder="0"
               value={draft.yieldCount}
               onChange={yieldCount => updateDraft({ yieldCount })}
-              step={step}
-              min={step}
-              max={limits.yieldKatori}
+              unit={portionUnit}
+              min={getPortionStep(portionUnit)}
             />
           )}
           <SelectField

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { BatchFields } from '../../db/batches';
 import type { StoredBatch } from '../../domain/entities/batch';
@@ -6,6 +6,7 @@ import type { Ingredient } from '../../domain/entities/ingredient';
 import { hasOutdatedServings } from '../../domain/portions';
 import type { IngredientIndex } from '../../domain/search/ingredientIndex';
 import { useCreateBatch, useUpdateBatch } from '../../hooks/useBatches';
+import { useSingleSave } from '../../hooks/useSingleSave';
 
 interface SaveOptions {
   /** Null for a new batch. */
@@ -27,8 +28,8 @@ export function useSaveBatch({ batch, index, onSaved }: SaveOptions): BatchSave 
   const creation = useCreateBatch();
   const update = useUpdateBatch();
   const [pendingFields, setPendingFields] = useState<BatchFields | null>(null);
-  // A ref, because a second tap can arrive before the button shows that it is pending.
-  const isWriteStarted = useRef(false);
+  const createOnce = useSingleSave(creation, (_, batchId) => onSaved(batchId));
+  const updateOnce = useSingleSave(update, ({ batchId }) => onSaved(batchId));
 
   /** Leaves out the batch's earlier ingredients, so an edit does not bring back a deleted one. */
   function listAddedIngredients({ lines }: BatchFields): Ingredient[] {
@@ -38,24 +39,16 @@ export function useSaveBatch({ batch, index, onSaved }: SaveOptions): BatchSave 
   }
 
   function writeBatch(fields: BatchFields, shouldRecomputeServings: boolean): void {
-    if (isWriteStarted.current) {
-      return;
-    }
-    isWriteStarted.current = true;
-    const onError = (): void => {
-      isWriteStarted.current = false;
-    };
     const ingredients = listAddedIngredients(fields);
     if (batch) {
-      const edit = { batchId: batch.id, fields, ingredients, shouldRecomputeServings };
-      update.mutate(edit, { onError, onSuccess: () => onSaved(batch.id) });
+      updateOnce({ batchId: batch.id, fields, ingredients, shouldRecomputeServings });
     } else {
-      creation.mutate({ fields, ingredients }, { onError, onSuccess: onSaved });
+      createOnce({ fields, ingredients });
     }
   }
 
   return {
-    isSaving: [creation, update].some(({ isPending, isSuccess }) => isPending || isSuccess),
+    isSaving: creation.isPending || update.isPending,
     pendingFields,
     saveFields: fields =>
       batch && hasOutdatedServings(batch, fields)

@@ -14,6 +14,7 @@ import {
   useIngredients,
   useUpdateIngredient,
 } from '../../hooks/useIngredients';
+import { useSingleSave } from '../../hooks/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { createPickAction } from './createPickAction';
 import { DeleteIngredientButton } from './DeleteIngredientButton';
@@ -33,14 +34,15 @@ export function IngredientEditorScreen({
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const creation = useCreateIngredient();
   const update = useUpdateIngredient();
-  const isSaving = [creation, update].some(({ isPending, isSuccess }) => isPending || isSuccess);
+  const createOnce = useSingleSave(creation, (_, { id }) => returnIngredient(id));
+  const updateOnce = useSingleSave(update, closeScreen);
 
   function closeScreen(): void {
     guard.allowExit();
     navigation.goBack();
   }
 
-  function returnIngredient({ id }: { id: string }): void {
+  function returnIngredient(id: string): void {
     guard.allowExit();
     if (caller) {
       navigation.dispatch(createPickAction(caller, id));
@@ -49,23 +51,20 @@ export function IngredientEditorScreen({
     }
   }
 
-  const saveIngredient = form.handleSubmit(fields => {
-    if (isSaving) {
-      return;
-    }
-    if (ingredient) {
-      update.mutate({ ingredientId: ingredient.id, fields }, { onSuccess: closeScreen });
-    } else {
-      creation.mutate(fields, { onSuccess: returnIngredient });
-    }
-  });
+  const saveIngredient = form.handleSubmit(fields =>
+    ingredient ? updateOnce({ ingredientId: ingredient.id, fields }) : createOnce(fields),
+  );
 
   return (
     <Screen
       header={<TitleBar title={ingredient ? 'Edit ingredient' : 'Add manually'} />}
       footer={
         <FooterPanel>
-          <Button label="Save ingredient" isPending={isSaving} onPress={saveIngredient} />
+          <Button
+            label="Save ingredient"
+            isPending={creation.isPending || update.isPending}
+            onPress={saveIngredient}
+          />
           <MedicalNotice />
         </FooterPanel>
       }
