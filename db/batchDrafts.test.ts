@@ -1,5 +1,5 @@
 import { toStoredDraft } from '../domain/draft/storedDraft';
-import { buildDraft } from '../test/editor/parseContext';
+import { buildDraft } from '../test/editor/draftFactories';
 import { createMemoryKeyValueStore } from '../test/ledger/memoryKeyValueStore';
 import { readBatchDraft, writeBatchDraft } from './batchDrafts';
 

@@ -4,7 +4,7 @@ import { listLimits, type ParsedList } from '../lines/parseList';
 import type { BatchDraft } from './batchDraft';
 import { parseTypedText, toDraftLine } from './draftLine';
 
-const LINE_COUNT_MESSAGE = `A pot can have at most ${limits.lineCount} ingredients.`;
+export const LINE_COUNT_MESSAGE = `A pot can have at most ${limits.lineCount} ingredients.`;
 
 /** Returns the reason for refusing `list` in a draft of `lineCount` lines, or null. */
 export function getListError(list: ParsedList, lineCount: number, locale: string): string | null {

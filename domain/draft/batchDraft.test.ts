@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildContext, buildDraft } from '../../test/editor/parseContext';
+import { buildContext, buildDraft } from '../../test/editor/draftFactories';
 import { buildLine } from '../../test/ledger/factories';
 import { appendTypedText } from './appendLines';
 import { createDishFromBatch } from './batchDraft';

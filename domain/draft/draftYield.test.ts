@@ -1,4 +1,4 @@
-import { buildContext, buildDraft } from '../../test/editor/parseContext';
+import { buildContext, buildDraft } from '../../test/editor/draftFactories';
 import { getDraftYield, scaleDraft, toggleYieldMode } from './draftYield';
 
 const context = buildContext({ katoriMl: 200 });

@@ -1,4 +1,4 @@
-import { buildContext, buildDraft } from '../../test/editor/parseContext';
+import { buildContext, buildDraft } from '../../test/editor/draftFactories';
 import { buildLine } from '../../test/ledger/factories';
 import { createFormats } from '../formats';
 import { createLineFormSchema, toLineFormValues, toLineSubject } from './lineForm';

@@ -1,4 +1,4 @@
-import { buildContext, buildDraft } from '../../test/editor/parseContext';
+import { buildContext, buildDraft } from '../../test/editor/draftFactories';
 import { buildLine } from '../../test/ledger/factories';
 import { createFormats } from '../formats';
 import { validateDraft } from './validateDraft';
@@ -32,6 +32,7 @@ test.each([
     { lineText: '1 onion' },
   ],
   ['yield', 'Enter how much it made, as a number above 0.', { yieldCount: null }],
+  ['lines', 'A pot can have at most 100 ingredients.', { lines: Array(101).fill(buildLine()) }],
   ['yield', 'A pot can make at most 500 katoris.', { yieldCount: 501 }],
   ['note', 'Use at most 1000 characters.', { note: 'a'.repeat(1001) }],
 ])('refuses %s with "%s"', (field, message, overrides) => {

@@ -4,6 +4,7 @@ import { describeServedPortions } from '../labels';
 import { limits } from '../limits';
 import type { ParseContext } from '../lines/parsedLine';
 import { getServedKatoris } from '../portions';
+import { LINE_COUNT_MESSAGE } from './appendLines';
 import type { BatchDraft } from './batchDraft';
 import { isFlaggedLine, isResolvedLine } from './draftLine';
 import { getDraftYield } from './draftYield';
@@ -33,6 +34,9 @@ function getLinesError({ lines, lineText }: BatchDraft): string | undefined {
   const oversizedLine = lines.filter(isResolvedLine).find(line => line.grams > limits.lineGrams);
   if (lines.length === 0) {
     return 'Add at least one ingredient.';
+  }
+  if (lines.length > limits.lineCount) {
+    return LINE_COUNT_MESSAGE;
   }
   if (lineText.trim() !== '') {
     return 'The last ingredient you typed couldn’t be added. Change it or clear it.';

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 
 import { listOpenBatches } from '../../db/batchQueries';
 import { listIngredients } from '../../db/ingredients';
@@ -77,7 +77,7 @@ describe('saving', () => {
 
   test('a pot starts on the viewed date', async () => {
     const { store } = await renderKitchen();
-    await pressButton('Pick a date');
+    await pressButton(/^Pick a date/);
     await pickDateTime(new Date(2027, 0, 8));
     await pressButton('Cook a pot');
     await pressButton('Plain dal, Everyday dish');
@@ -207,7 +207,12 @@ describe('draft', () => {
 });
 
 test('the footer drops the macros while the keyboard is open', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 390, height: 844, scale: 2, fontScale: 1 });
   await enterDal();
+  expect(screen.getByText('Protein')).toBeOnTheScreen();
+
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   await fillFields({ 'Add an ingredient': '1' });
 

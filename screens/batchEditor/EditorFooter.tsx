@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { FooterPanel } from '../../components/FooterPanel';
-import { MedicalNotice } from '../../components/MedicalNotice';
-import { NutritionSummary } from '../../components/NutritionSummary';
+import { NutritionFooter } from '../../components/NutritionFooter';
 import { Typography } from '../../components/Typography';
-import { useIsSpaceLimited } from '../../components/useIsSpaceLimited';
 import { isResolvedLine } from '../../domain/draft/draftLine';
 import { getDraftYield } from '../../domain/draft/draftYield';
 import { pluralizeNoun } from '../../domain/formats';
@@ -29,7 +24,6 @@ export function EditorFooter({
   onSave,
 }: EditorFooterProps): ReactElement {
   const { formatInteger } = useFormats();
-  const isCompact = useIsSpaceLimited();
   const resolvedLines = draft.lines.filter(isResolvedLine);
   const flaggedCount = draft.lines.length - resolvedLines.length;
   const totals = sumLineNutrients(resolvedLines);
@@ -41,25 +35,16 @@ export function EditorFooter({
       : `a ${draft.portionUnit} · ${formatInteger(totals.kcal)} in the pot`;
 
   return (
-    <FooterPanel>
+    <NutritionFooter
+      nutrients={nutrients}
+      caption={caption}
+      action={{ label: saveLabel, isPending: isSaving, onPress: onSave }}
+    >
       {flaggedCount > 0 && (
         <Typography variant="captionBold" color="warning" className="-mb-1">
           {`${flaggedCount} ${pluralizeNoun(flaggedCount, 'ingredient')} not counted yet`}
         </Typography>
       )}
-      {!isCompact && <NutritionSummary nutrients={nutrients} caption={caption} />}
-      <View className="flex-row items-center gap-3">
-        {isCompact && (
-          <View accessible className="flex-1">
-            <Typography variant="heading">{`${formatInteger(nutrients.kcal)} kcal`}</Typography>
-            <Typography variant="caption" color="foreground-muted">
-              {caption}
-            </Typography>
-          </View>
-        )}
-        <Button label={saveLabel} isPending={isSaving} onPress={onSave} className="flex-1" />
-      </View>
-      <MedicalNotice />
-    </FooterPanel>
+    </NutritionFooter>
   );
 }

@@ -83,7 +83,7 @@ export function useLineActions({ state: { setDraft }, context }: DraftProps): Li
         setEditedSubject(null);
       },
       searchFlaggedLine: line =>
-        pickIngredient(line.phrase, ingredient => correctFlaggedLine(line, { ingredient })),
+        pickIngredient(line.typedName, ingredient => correctFlaggedLine(line, { ingredient })),
       searchNewLine: () => pickIngredient('', openNewLine),
       changeFood: subject =>
         pickIngredient('', ingredient => setEditedSubject({ ...subject, ingredient })),

@@ -4,6 +4,7 @@ import { listOpenBatches } from '../../db/batchQueries';
 import { createFakeIngredientSource } from '../fakes/fakeIngredientSource';
 import { addMember } from '../ledger/factories';
 import { renderApp } from '../renderApp';
+import { fillInput } from '../screenQueries';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -19,7 +20,7 @@ export async function pressRadio(name: string) {
 
 export async function fillFields(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
+    await fillInput(label, text);
   }
 }
 
