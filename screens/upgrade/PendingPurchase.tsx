@@ -17,7 +17,7 @@ export function PendingPurchase({ actions }: { actions: UpgradeActions }): React
       <FooterHeading title="Purchase pending">
         {isUnanswered
           ? 'Degchi closed during the payment. If you paid, Plus starts as soon as the store confirms it.'
-          : 'Plus starts as soon as the store confirms your payment. You won’t be charged twice.'}
+          : 'Plus starts as soon as the store confirms your payment. There is no need to pay again.'}
       </FooterHeading>
       <View className="flex-row gap-2.5">
         {isUnanswered && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
@@ -8,6 +8,9 @@ import { usePlusStatus } from '../../hooks/usePlus';
 import { BenefitList } from './BenefitList';
 import { DishTrio } from './DishTrio';
 import { UpgradeFooter } from './UpgradeFooter';
+
+/** In a shorter window, the artwork would push the benefits under the footer. */
+const MIN_HEIGHT_FOR_ARTWORK = 760;
 
 const OFFER = { title: 'Room for the whole household', subtitle: 'Degchi Plus' };
 
@@ -23,10 +26,11 @@ const TEXTS = {
 
 export function UpgradeScreen(): ReactElement {
   const status = usePlusStatus();
+  const { height } = useWindowDimensions();
 
   return (
     <Screen header={<TitleBar exit="close" />} footer={<UpgradeFooter />}>
-      <DishTrio />
+      {height >= MIN_HEIGHT_FOR_ARTWORK && <DishTrio />}
       <View className="max-w-80 gap-1.5 self-center pb-1">
         <Typography role="heading" variant="title" className="text-center">
           {TEXTS[status].title}
