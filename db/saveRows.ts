@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { splitIntoChunks } from '../domain/collections';
 import type { RowSet } from '../domain/entities/entity';
 import { normalizeText } from '../domain/text';
 import type { KeyValueStore } from '../services/keyValueStore';
@@ -11,12 +12,6 @@ import { storeSettings } from './storedSettings';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 1_000;
-
-export function splitIntoChunks<Item>(items: Item[], chunkSize = ROWS_PER_STATEMENT): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 /**
  * Columns with a default are the device's own, and keep their values. The statement is written in
@@ -36,7 +31,7 @@ async function upsertRows(
   const encodeRow = (row: Record<string, unknown>): unknown[] =>
     columns.map(([field, column]) => column.mapToDriverValue(row[field]));
 
-  for (const chunk of splitIntoChunks(rows)) {
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
     const values = chunk.map(row => sql`${encodeRow(row)}`);
     await transaction.run(sql`
       insert into ${table} ${names} values ${sql.join(values, sql`, `)}
@@ -50,7 +45,7 @@ async function refreshRemainders(transaction: Database, batchIds: string[]): Pro
     .select({ total: sql`total(${servings.katoris})` })
     .from(servings)
     .where(and(eq(servings.batchId, batches.id), isNull(servings.deletedAt)));
-  for (const chunk of splitIntoChunks(batchIds)) {
+  for (const chunk of splitIntoChunks(batchIds, ROWS_PER_STATEMENT)) {
     await transaction
       .update(batches)
       .set({ remainingKatoris: sql`${batches.yieldKatori} - ${servedKatoris}` })

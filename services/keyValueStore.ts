@@ -1,4 +1,4 @@
-/** Durable string storage. A write has reached the disk when its promise resolves. */
+/** String storage. A write survives a kill once it has resolved. Only a single key is atomic. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   getAllKeys(): Promise<string[]>;

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { v4 as generateUuid } from 'uuid';
 
@@ -10,6 +9,7 @@ import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDeviceLocale } from './deviceLocale';
 import { nativeFileSharing } from './fileSharing';
 import { nativeKeychain } from './keychain';
+import { createNativeKeyValueStore } from './keyValueStore';
 import { createNativeNotifications } from './notifications';
 import { openNativeSqlExecutor } from './sqlExecutor';
 
@@ -32,7 +32,7 @@ export function createNativeServices({ apiUrl, billing, sentryDsn }: NativeOptio
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     ingredientSource: bundledIngredientSource,
     keychain: nativeKeychain,
-    keyValueStore: createAsyncStorage('degchi'),
+    keyValueStore: createNativeKeyValueStore(),
     notifications: createNativeNotifications(crashReporter),
     openSqlExecutor: openNativeSqlExecutor,
   };

@@ -1,7 +1,7 @@
-import { splitIntoChunks } from '../../db/saveRows';
 import { dequeueKeys, listQueuedKeys, type RowKey } from '../../db/syncQueue';
 import { readSyncedRows, readUpdateTimes } from '../../db/syncRows';
 import { skipPushedVersions } from '../../db/syncState';
+import { splitIntoChunks } from '../../domain/collections';
 import { entityNames, type EntityName } from '../../domain/entities/entity';
 import { runStorageStep, type SyncContext } from './syncContext';
 import { createOp, type SyncOp } from './wireFormat';
