@@ -47,3 +47,12 @@ test('a database from a newer version is refused and left untouched', async () =
 
   expect(await readDishNames()).toEqual([['Dal']]);
 });
+
+test('a migration that fills the disk names the cause', async () => {
+  await executor.execute('PRAGMA max_page_count = 1', []);
+  const largeMigration = ['UPDATE batches SET note = hex(zeroblob(9000)) WHERE rowid = 1'];
+
+  const migration = migrateDatabase(executor, [...migrations, largeMigration]);
+
+  await expect(migration).rejects.toThrow('database or disk is full');
+});

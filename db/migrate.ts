@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../services/sqlExecutor';
 import bundledMigrations from './migrations/statements.json';
+import { runInTransaction } from './transaction';
 
 /** The database was written by a newer version of the app, and has been left untouched. */
 export class NewerDatabaseError extends Error {
@@ -9,21 +10,16 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-async function applyMigration(
+function applyMigration(
   executor: SqlExecutor,
   statements: string[],
   version: number,
 ): Promise<void> {
-  await executor.execute('BEGIN', []);
-  try {
+  return runInTransaction(executor, async () => {
     for (const statement of [...statements, `PRAGMA user_version = ${version}`]) {
       await executor.execute(statement, []);
     }
-    await executor.execute('COMMIT', []);
-  } catch (error) {
-    await executor.execute('ROLLBACK', []);
-    throw error;
-  }
+  });
 }
 
 /** Applies each pending migration in its own transaction. `user_version` counts those applied. */

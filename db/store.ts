@@ -6,6 +6,7 @@ import type { KeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 import type { SqlExecutor } from '../services/sqlExecutor';
 import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
 
 export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
@@ -50,6 +51,8 @@ export async function openLedgerStore(
 ): Promise<LedgerStore> {
   const executor = await services.openSqlExecutor();
   await migrateDatabase(executor);
+  // Otherwise an erased ledger stays readable in the file's free pages.
+  await executor.execute('PRAGMA secure_delete = ON', []);
 
   const lock = new Mutex();
   const listeners = new Set<(origin: ChangeOrigin) => void>();
@@ -60,7 +63,8 @@ export async function openLedgerStore(
       lock.runExclusive(() => executor.execute(sql, params)),
     ),
     keyValueStore: services.keyValueStore,
-    runTransaction: task => lock.runExclusive(() => unlockedDatabase.transaction(task)),
+    runTransaction: task =>
+      lock.runExclusive(() => runInTransaction(executor, () => task(unlockedDatabase))),
     generateId: services.generateId,
     getNow,
     getDeviceRegion: () => services.deviceLocale.getRegion(),
