@@ -2,6 +2,7 @@ import type { EntityName } from '../domain/entities/entity';
 import type { KeyValueStore } from '../services/keyValueStore';
 
 const QUEUE_KEY_PREFIX = 'ledger:queue:';
+const QUEUE_MARKER_KEY = 'ledger:hasQueue';
 
 /** Names a changed row. The op is built from the current row when it is pushed. */
 export interface RowKey {
@@ -29,4 +30,13 @@ export async function listQueuedKeys(keyValueStore: KeyValueStore): Promise<RowK
       const [entity, id] = storageKey.slice(QUEUE_KEY_PREFIX.length).split(':');
       return { entity, id } as RowKey;
     });
+}
+
+/** The marker tells an empty queue from one that was lost with the key-value store. */
+export function storeQueueMarker(keyValueStore: KeyValueStore): Promise<void> {
+  return keyValueStore.setMany({ [QUEUE_MARKER_KEY]: '1' });
+}
+
+export async function hasQueueMarker(keyValueStore: KeyValueStore): Promise<boolean> {
+  return (await keyValueStore.getItem(QUEUE_MARKER_KEY)) !== null;
 }

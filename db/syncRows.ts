@@ -2,6 +2,7 @@ import { getTableColumns, gt, inArray } from 'drizzle-orm';
 
 import { entitySchemas, type EntityName, type EntityRow } from '../domain/entities/entity';
 import type { KeyValueStore } from '../services/keyValueStore';
+import { hasBatchDraft } from './batchDrafts';
 import { entityTables, tableEntityNames } from './schema';
 import type { Database } from './store';
 import { readStoredSettings } from './storedSettings';
@@ -67,7 +68,7 @@ export async function listAllRowKeys({ transaction, keyValueStore }: RowSource):
   return keys;
 }
 
-/** Whether the user has entered anything. Untouched defaults have an `updatedAt` of 0. */
+/** Whether the user has entered anything, even a draft. Untouched defaults have an `updatedAt` of 0. */
 export async function hasUserRows({ transaction, keyValueStore }: RowSource): Promise<boolean> {
   for (const table of Object.values(entityTables)) {
     const query = transaction.select({ id: table.id }).from(table).where(gt(table.updatedAt, 0));
@@ -75,5 +76,6 @@ export async function hasUserRows({ transaction, keyValueStore }: RowSource): Pr
       return true;
     }
   }
-  return (await readSettingsRows(keyValueStore)).some(row => row.updatedAt > 0);
+  const settingsRows = await readSettingsRows(keyValueStore);
+  return settingsRows.some(row => row.updatedAt > 0) || hasBatchDraft(keyValueStore);
 }

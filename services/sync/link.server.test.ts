@@ -1,6 +1,8 @@
+import { readBatchDraft, writeBatchDraft } from '../../db/batchDrafts';
 import { getSettings, updateSettings } from '../../db/settings';
 import { completeSetup } from '../../db/setup';
 import { addBatch, addServing } from '../../test/ledger/factories';
+import { buildStoredDraft } from '../../test/storage/buildStoredDraft';
 import {
   createLinkedPhone,
   createTwoPhones,
@@ -57,6 +59,16 @@ describe('a phone that signs in to an account with a backup', () => {
     await phone.sync();
 
     expect(await phone.readRows()).toMatchObject({ batch: [{ dishName: 'Dal' }], member: [] });
+  });
+
+  test('keeps an unsaved draft until the user answers', async () => {
+    const { account } = await createTwoLedgers();
+    const phone = await TestPhone.create(account);
+    await writeBatchDraft(phone.store.keyValueStore, undefined, buildStoredDraft());
+
+    await phone.sync();
+
+    expect(await readBatchDraft(phone.store.keyValueStore, undefined)).not.toBeNull();
   });
 
   test('asks if a row was saved while the backup was being counted', async () => {
@@ -163,6 +175,37 @@ describe('after a restore of the server’s database', () => {
     await expect(phone.sync()).rejects.toThrow('The epoch changed');
 
     expect(await listDishNames(phone)).toEqual(['Dal']);
+  });
+});
+
+describe('a phone restored from an iCloud backup, which has no key-value store', () => {
+  async function loseKeyValueStore({ storage: { keyValueStore } }) {
+    await keyValueStore.removeMany(await keyValueStore.getAllKeys());
+  }
+
+  test('uploads the rows that were queued', async () => {
+    const { account, phone } = await createLinkedPhone();
+    await addBatch(phone.store, { dishName: 'Dal' });
+    await loseKeyValueStore(phone);
+
+    await phone.sync();
+
+    expect(await listDishNames(account)).toEqual(['Dal']);
+  });
+
+  test('gets its settings back, wherever the sync is killed', async () => {
+    const { phone } = await createLinkedPhone();
+    await updateSettings(phone.store, { katoriMl: 200 });
+    await phone.sync();
+    await forEachKillPoint(async stepCount => {
+      await loseKeyValueStore(phone);
+      const wasKilled = await phone.runWithKill(stepCount, () => phone.sync());
+
+      await phone.sync();
+
+      expect((await getSettings(phone.store)).katoriMl).toBe(200);
+      return wasKilled;
+    });
   });
 });
 

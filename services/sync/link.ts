@@ -1,6 +1,12 @@
 import { deleteLedgerData } from '../../db/eraseLedger';
 import type { LedgerStore } from '../../db/store';
-import { dequeueKeys, enqueueKeys, listQueuedKeys } from '../../db/syncQueue';
+import {
+  dequeueKeys,
+  enqueueKeys,
+  hasQueueMarker,
+  listQueuedKeys,
+  storeQueueMarker,
+} from '../../db/syncQueue';
 import { hasUserRows, listAllRowKeys, type RowSource } from '../../db/syncRows';
 import {
   clearSyncEpoch,
@@ -23,6 +29,7 @@ async function storeLink(
   } else {
     await enqueueKeys(source.keyValueStore, await listAllRowKeys(source));
   }
+  await storeQueueMarker(source.keyValueStore);
   await resetSyncStates(source.transaction, account);
 }
 
@@ -35,6 +42,15 @@ export async function applyMergeChoice(
   context.store.notifyChange('remote');
 }
 
+/** An iCloud backup holds SQLite but not AsyncStorage, so it lacks the queue and the settings. */
+async function recoverLostQueue(context: SyncContext, account: SyncAccount): Promise<void> {
+  if (!(await hasQueueMarker(context.store.keyValueStore))) {
+    // The cursors commit before the marker is stored, so a kill cannot skip the settings' pull.
+    await runStorageStep(context, ({ transaction }) => resetSyncStates(transaction, account));
+    await applyMergeChoice(context, account, 'combine');
+  }
+}
+
 /** Links the ledger to `account`, or returns the question that the user must answer first. */
 export async function linkLedger(
   context: SyncContext,
@@ -42,6 +58,7 @@ export async function linkLedger(
 ): Promise<MergeQuestion | null> {
   const link = await findSyncLink(context.store.database);
   if (link?.epoch === account.epoch) {
+    await recoverLostQueue(context, account);
     return null;
   }
   if (link?.epoch && link.userId === account.userId) {
