@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import {
+  createEmail,
   dropReply,
   dropRequest,
   refuseRequest,
@@ -91,4 +92,18 @@ test('a refresh that returns after a sign-out stores no tokens', async () => {
   await expect(getEntitlement(phone)).rejects.toThrow();
 
   expect(await phone.readTokens()).toBeNull();
+});
+
+test('a request of the previous account is not repeated with the next account’s token', async () => {
+  const phone = await SessionPhone.createSignedIn();
+  phone.routes['/account'] = async (send, config) => {
+    phone.routes = {};
+    await phone.session.accounts.signOut('keep');
+    await phone.signIn(createEmail());
+    return refuseRequest(401, 'invalid_token')(send, config);
+  };
+
+  await expect(phone.session.httpClient.delete('/account')).rejects.toMatchObject({ status: 401 });
+
+  expect(await SessionPhone.probeTokens(await phone.readTokens())).toBe(200);
 });

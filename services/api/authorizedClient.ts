@@ -14,8 +14,10 @@ interface AuthorizedClientOptions {
   onSessionRefused: (refusal: SessionRefusal) => Promise<void>;
 }
 
+const BEARER_PREFIX = 'Bearer ';
+
 function formatBearer(tokens: Tokens): string {
-  return `Bearer ${tokens.accessToken}`;
+  return `${BEARER_PREFIX}${tokens.accessToken}`;
 }
 
 /** A client that sends the access token, and on a 401 refreshes it and repeats the request once. */
@@ -55,15 +57,20 @@ export function createAuthorizedClient({
     if (!isAxiosError(error) || error.response?.status !== 401 || !error.config) {
       throw error;
     }
+    const refusedToken = String(error.config.headers.Authorization).slice(BEARER_PREFIX.length);
     const tokens = await tokenStore.readTokens();
     // A request that left before the last refresh only needs repeating.
-    if (tokens && error.config.headers.Authorization === formatBearer(tokens)) {
+    if (tokens?.accessToken === refusedToken) {
       sharedRefresh ??= refreshTokens(tokens);
       await sharedRefresh;
     }
     const freshTokens = await tokenStore.readTokens();
     if (!freshTokens) {
       await onSessionRefused('invalid_token');
+      throw error;
+    }
+    // A request of an earlier sign-in must not act on the account that is signed in now.
+    if (!tokenStore.wasRotated(refusedToken)) {
       throw error;
     }
     error.config.headers.Authorization = formatBearer(freshTokens);

@@ -7,6 +7,7 @@ import type { Tokens } from './apiTypes';
 export class TokenStore {
   private readonly keychain: Keychain;
   private readonly lock = new Mutex();
+  private readonly rotatedAccessTokens = new Set<string>();
   private cachedTokens: Tokens | null | undefined;
 
   constructor(keychain: Keychain) {
@@ -23,8 +24,16 @@ export class TokenStore {
     });
   }
 
+  /** Whether a refresh, rather than another sign-in, has replaced `accessToken`. */
+  wasRotated(accessToken: string): boolean {
+    return this.rotatedAccessTokens.has(accessToken);
+  }
+
   writeTokens(tokens: Tokens): Promise<void> {
-    return this.lock.runExclusive(() => this.saveTokens(tokens));
+    return this.lock.runExclusive(() => {
+      this.rotatedAccessTokens.clear();
+      return this.saveTokens(tokens);
+    });
   }
 
   /** Does nothing if a sign-out or sign-in has replaced `previousTokens` in the meantime. */
@@ -32,6 +41,7 @@ export class TokenStore {
     return this.lock.runExclusive(async () => {
       if (this.cachedTokens === previousTokens) {
         await this.saveTokens(tokens);
+        this.rotatedAccessTokens.add(previousTokens.accessToken);
       }
     });
   }
