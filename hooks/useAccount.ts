@@ -37,6 +37,10 @@ export function useDeleteAccount(): SessionMutation {
   });
 }
 
+export function useFinishErase(): SessionMutation {
+  return useSessionMutation(session => session.accounts.finishErase());
+}
+
 export function useDismissNotice(): SessionMutation {
   return useSessionMutation(session => session.store.updateState(() => ({ notice: null })));
 }

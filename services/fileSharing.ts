@@ -9,4 +9,6 @@ export interface SharedFile {
 export interface FileSharing {
   /** Opens the share sheet. Also resolves if the user dismisses it. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the copy that the last share left on the phone, if there is one. */
+  deleteSharedFile(): Promise<void>;
 }

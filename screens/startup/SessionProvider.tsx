@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { SessionContext } from '../../contexts/SessionContext';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import type { Session } from '../../services/session/session';
+import { EraseGate } from './EraseGate';
 
 interface SessionProviderProps {
   session: Session;
@@ -12,5 +13,9 @@ interface SessionProviderProps {
 export function SessionProvider({ session, children }: SessionProviderProps): ReactElement {
   useEffect(() => session.start(), [session]);
   useForegroundEffect(() => session.handleForeground());
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return (
+    <SessionContext value={session}>
+      <EraseGate>{children}</EraseGate>
+    </SessionContext>
+  );
 }

@@ -45,6 +45,12 @@ test('removes the file of the previous share', async () => {
   expect(fs.existsSync(previousPath)).toBe(false);
 });
 
+test('deletes the shared file on request', async () => {
+  await nativeFileSharing.shareFile(csvFile);
+  await nativeFileSharing.deleteSharedFile();
+  expect(fs.existsSync(getSharedPath())).toBe(false);
+});
+
 test('does not treat a dismissed share sheet as a failure', async () => {
   await nativeFileSharing.shareFile(csvFile);
   expect(Share.open).toHaveBeenLastCalledWith(expect.objectContaining({ failOnCancel: false }));

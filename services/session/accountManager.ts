@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 
 import { eraseLedger } from '../../db/eraseLedger';
@@ -14,6 +15,7 @@ import {
 import type { SessionRefusal } from '../api/authorizedClient';
 import { getFailureCode } from '../api/requestFailure';
 import type { TokenStore } from '../api/tokenStore';
+import type { FileSharing } from '../fileSharing';
 import type { SyncEngine } from '../sync/syncEngine';
 import { GUEST_STATE } from './sessionState';
 import type { SessionStore } from './sessionStore';
@@ -26,6 +28,7 @@ interface AccountManagerOptions {
   sessionStore: SessionStore;
   tokenStore: TokenStore;
   syncEngine: SyncEngine;
+  fileSharing: FileSharing;
   publicClient: AxiosInstance;
   httpClient: AxiosInstance;
   /** Takes the failure of a step that the caller does not depend on. */
@@ -35,6 +38,7 @@ interface AccountManagerOptions {
 /** Signs in, signs out and deletes, each in an order that is safe against a kill at any step. */
 export class AccountManager {
   private readonly options: AccountManagerOptions;
+  private readonly eraseLock = new Mutex();
 
   constructor(options: AccountManagerOptions) {
     this.options = options;
@@ -108,12 +112,22 @@ export class AccountManager {
     }
   }
 
-  async eraseDevice(): Promise<void> {
-    const { ledgerStore, sessionStore, tokenStore } = this.options;
-    await sessionStore.updateState(() => ({ ...GUEST_STATE, pendingErase: 'ledger' }));
-    await eraseLedger(ledgerStore);
-    await sessionStore.updateState(() => ({ pendingErase: null }));
-    await tokenStore.deleteTokens();
+  /** Does nothing unless an erase of the ledger is pending. */
+  finishErase(): Promise<void> {
+    const { ledgerStore, sessionStore, tokenStore, fileSharing } = this.options;
+    return this.eraseLock.runExclusive(async () => {
+      if (sessionStore.getState().pendingErase === 'ledger') {
+        await eraseLedger(ledgerStore);
+        await fileSharing.deleteSharedFile().catch(this.options.reportUnexpectedError);
+        await sessionStore.updateState(() => ({ pendingErase: null }));
+        await tokenStore.deleteTokens();
+      }
+    });
+  }
+
+  private async eraseDevice(): Promise<void> {
+    await this.options.sessionStore.updateState(() => ({ ...GUEST_STATE, pendingErase: 'ledger' }));
+    await this.finishErase();
   }
 
   /** The ledger, its queue and a pending purchase stay, so the next sign-in continues with them. */

@@ -14,7 +14,7 @@ import { SessionStore } from './sessionStore';
 
 export type SessionServices = Pick<
   Services,
-  'apiUrl' | 'billing' | 'connectivity' | 'crashReporter' | 'keychain'
+  'apiUrl' | 'billing' | 'connectivity' | 'crashReporter' | 'fileSharing' | 'keychain'
 >;
 
 /** Connects the account, its entitlement and sync: sync runs exactly while the account has Plus. */
@@ -28,7 +28,7 @@ export class Session {
   private readonly tokenStore: TokenStore;
 
   constructor(ledgerStore: LedgerStore, services: SessionServices) {
-    const { apiUrl, billing, connectivity, crashReporter, keychain } = services;
+    const { apiUrl, billing, connectivity, crashReporter, fileSharing, keychain } = services;
     const sessionStore = new SessionStore(ledgerStore.keyValueStore);
     const tokenStore = new TokenStore(keychain);
     const httpClient = createAuthorizedClient({
@@ -60,6 +60,7 @@ export class Session {
       sessionStore,
       tokenStore,
       httpClient,
+      fileSharing,
       publicClient: createHttpClient(apiUrl),
       syncEngine: this.syncEngine,
       reportUnexpectedError: this.reportUnexpectedError,
@@ -71,7 +72,7 @@ export class Session {
     await this.store.loadState();
     const { account, pendingErase } = this.store.getState();
     if (pendingErase === 'ledger') {
-      await this.accounts.eraseDevice();
+      await this.accounts.finishErase();
     } else if (!account) {
       // On iOS the keychain outlives a reinstall, which the stored account does not.
       this.tokenStore.deleteTokens().catch(this.reportUnexpectedError);

@@ -69,6 +69,14 @@ describe('account deletion', () => {
     expect(phone.requestedUrls).toEqual([]);
   });
 
+  test('removes the last export from the phone', async () => {
+    const phone = await SessionPhone.create();
+
+    await phone.session.accounts.deleteAccount();
+
+    expect(phone.fileSharing.deleteSharedFile).toHaveBeenCalled();
+  });
+
   test('the same email afterwards gets a new account', async () => {
     const phone = await SessionPhone.createWithPlus();
     const { id, email } = phone.state.account;

@@ -16,7 +16,7 @@ export async function createFakeServices(overrides: Partial<Services> = {}) {
     connectivity: new FakeConnectivity(),
     crashReporter: { reportError: jest.fn(error => console.error(error)) },
     DateTimePicker: FakeDateTimePicker,
-    fileSharing: { shareFile: jest.fn(async () => {}) },
+    fileSharing: { shareFile: jest.fn(async () => {}), deleteSharedFile: jest.fn(async () => {}) },
     hideSplashScreen: jest.fn(async () => {}),
     ingredientSource: bundledIngredientSource,
     keychain: createFakeKeychain(),

@@ -37,6 +37,7 @@ export const refuseRequest = (status, code) => (_send, config) =>
 export class SessionPhone {
   billing = new FakeBilling(API_URL);
   connectivity = new FakeConnectivity();
+  fileSharing = { deleteSharedFile: jest.fn(async () => {}) };
   keychain = createFakeKeychain();
   clockOffset = 0;
   /** Handlers `(send, config)` by URL. `*` takes every other request. */
@@ -95,6 +96,7 @@ export class SessionPhone {
       billing: this.billing,
       connectivity: this.connectivity,
       crashReporter: { reportError: error => this.reportedErrors.push(error) },
+      fileSharing: this.fileSharing,
       keychain: this.keychain,
     });
     axios.defaults.adapter = sendOverHttp;

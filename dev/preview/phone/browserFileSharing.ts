@@ -13,4 +13,6 @@ export const browserFileSharing: FileSharing = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no copy in the app's storage.
+  deleteSharedFile: () => Promise.resolve(),
 };
