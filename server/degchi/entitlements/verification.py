@@ -3,12 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from degchi.accounts.locks import block_user_deletion
 from degchi.accounts.models import User
-from degchi.auth.errors import AccountDeletedError
 from degchi.config import Settings
 from degchi.entitlements.errors import InvalidPurchaseError, PurchaseOwnedByAnotherAccountError
 from degchi.entitlements.models import Entitlement, EntitlementStatus, Store
@@ -40,8 +39,7 @@ async def _bind_purchase(
     session: AsyncSession, user_id: UUID, store: Store, purchase: StorePurchase
 ) -> Entitlement:
     """Return the locked entitlement of `purchase`, owned by `user_id`."""
-    if not await _lock_user(session, user_id):
-        raise AccountDeletedError
+    await block_user_deletion(session, user_id)
 
     key = {"store": store, "purchase_id": purchase.purchase_id}
     inserted_user_id = await session.scalar(
@@ -60,12 +58,6 @@ async def _bind_purchase(
     elif inserted_user_id and not purchase.is_possession_proven:
         raise InvalidPurchaseError("This purchase must be restored with its signed transaction.")
     return entitlement
-
-
-async def _lock_user(session: AsyncSession, user_id: UUID) -> bool:
-    """Block the deletion of `user_id` until the commit. Return whether the user still exists."""
-    query = select(User.id).filter_by(id=user_id).with_for_update(read=True, key_share=True)
-    return await session.scalar(query) is not None
 
 
 async def _is_existing_user(session: AsyncSession, user_id: UUID | None) -> bool:

@@ -8,8 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.accounts.files import get_user_directory
-from degchi.accounts.models import User
-from degchi.auth.errors import AccountDeletedError
+from degchi.accounts.locks import block_user_deletion
 from degchi.config import Settings
 from degchi.errors import NotFoundError
 from degchi.exports.archive import write_archive
@@ -35,11 +34,9 @@ async def create_archive(
     limit = RateLimit("export", str(user_id), MAX_EXPORTS_PER_HOUR, timedelta(hours=1))
     await enforce_rate_limit(session, settings, limit)
 
-    # All tables are read from one snapshot. FOR KEY SHARE lets pushes proceed, but makes an account
-    # deletion wait, so that it also removes this file.
+    # All tables are read from one snapshot. A deletion waits, so that it also removes this file.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    if not await session.get(User, user_id, with_for_update={"read": True, "key_share": True}):
-        raise AccountDeletedError
+    await block_user_deletion(session, user_id)
 
     export_id = uuid4()
     path = _get_export_path(settings, user_id, export_id)

@@ -6,13 +6,12 @@ from datetime import UTC, datetime
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import InterfaceError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from degchi.auth.errors import InvalidTokenError
 from degchi.auth.sessions import authenticate_access_token
 from degchi.auth.tokens import TokenType, decode_token
 from degchi.entitlements.dependencies import require_plus
+from degchi.error_handlers import DATABASE_ERRORS
 from degchi.errors import DatabaseUnavailableError, ServiceError
 from degchi.sync.schemas import SocketCredentials, VersionSignal
 
@@ -39,7 +38,7 @@ async def _read_signal(socket: WebSocket, access_token: str) -> VersionSignal:
         async with state.session_factory() as session:
             user = await authenticate_access_token(session, state.settings, access_token)
             await require_plus(session, user)
-    except (OperationalError, InterfaceError, PoolTimeoutError) as error:
+    except DATABASE_ERRORS as error:
         raise DatabaseUnavailableError from error
     return VersionSignal(epoch=user.sync_epoch, version=user.sync_version)
 

@@ -20,6 +20,9 @@ from degchi.sync.rows import SyncedRow
 from degchi.sync.schemas import PushRequest, PushResponse, RejectedOp, SyncOp
 from degchi.sync.signals import notify_user_changed
 
+# A validation message can quote the input.
+MAX_REJECTION_LENGTH = 200
+
 
 @cache
 def _build_upsert(entity: Entity) -> Select[int]:
@@ -60,7 +63,7 @@ def _group_latest_rows(ops: Iterable[SyncOp[Any]]) -> dict[EntityName, list[Sync
 def _describe_rejection(index: int, error: ValidationError) -> RejectedOp:
     first_error = error.errors(include_input=False)[0]
     path = ".".join(map(str, first_error["loc"])) or "op"
-    return RejectedOp(index=index, message=f"{path}: {first_error['msg']}")
+    return RejectedOp(index=index, message=f"{path}: {first_error['msg']}"[:MAX_REJECTION_LENGTH])
 
 
 async def _lock_user(session: AsyncSession, user_id: UUID) -> User:

@@ -1,4 +1,8 @@
-"""Synced rows as they are pushed and pulled. The server stores each value unchanged."""
+"""Synced rows as they are pushed and pulled. The server stores each value unchanged.
+
+Large collections set `fail_fast`: a body within the size limit can hold millions of invalid items,
+and collecting an error for each would block the worker.
+"""
 
 from datetime import date
 from typing import Annotated, Literal
@@ -53,7 +57,7 @@ class PreviousTargets(Targets):
 class MemberRow(Targets, SyncedRow):
     name: Text = Field(max_length=40)
     sort_order: StrictInt = Field(ge=0, le=MAX_INT32)
-    previous_targets: list[PreviousTargets] = Field(max_length=4_000)
+    previous_targets: list[PreviousTargets] = Field(max_length=4_000, fail_fast=True)
 
 
 class NutrientsPer100(CamelModel):
@@ -70,7 +74,9 @@ class IngredientRow(NutrientsPer100, SyncedRow):
     catalog_id: Annotated[str, Field(pattern=r"^[a-z0-9-]{1,60}$")] | None
     is_approximate: StrictBool
     g_per_ml: Number = Field(ge=0.01, le=5)
-    unit_grams: dict[HouseholdUnit, Annotated[Number, Field(gt=0, le=MAX_LINE_GRAMS)]]
+    unit_grams: dict[HouseholdUnit, Annotated[Number, Field(gt=0, le=MAX_LINE_GRAMS)]] = Field(
+        fail_fast=True
+    )
 
 
 class BatchIngredient(NutrientsPer100):
@@ -97,7 +103,7 @@ class BatchRow(SyncedRow):
     total_protein: NutrientTotal
     total_carbs: NutrientTotal
     total_fat: NutrientTotal
-    lines: list[BatchIngredient] = Field(max_length=100)
+    lines: list[BatchIngredient] = Field(max_length=100, fail_fast=True)
 
 
 class ServingRow(SyncedRow):

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from degchi.body_limit import MAX_BODY_BYTES
-from degchi.sync.schemas import MAX_OPS_PER_PUSH
+from degchi.sync.schemas import MAX_OPS_PER_PUSH, PushRequest
 from tests.sync.ops import LINE, build_op, format_timestamp
 
 INVALID_OPS = {
@@ -50,6 +50,27 @@ def test_a_rejection_names_the_field(phone):
     response = phone.push(build_op(kcal=-1))
 
     assert response.json()["rejectedOps"][0]["message"].startswith("serving.row.kcal: ")
+
+
+def test_a_rejection_does_not_repeat_a_long_input(phone):
+    response = phone.push(build_op() | {"entity": "x" * 100_000})
+
+    assert len(response.content) < 1_000
+
+
+@pytest.mark.parametrize(
+    "op",
+    [
+        build_op("member", previousTargets=[None] * 100),
+        build_op("batch", lines=[None] * 100),
+        build_op("ingredient", unitGrams={f"unit{index}": 1 for index in range(100)}),
+    ],
+    ids=lambda op: op["entity"],
+)
+def test_validation_stops_at_the_first_invalid_item_of_a_collection(op):
+    [error] = PushRequest.model_validate({"epoch": uuid4(), "ops": [op]}).ops
+
+    assert error.error_count() == 1
 
 
 def test_text_length_is_counted_in_code_points(phone):
