@@ -14,6 +14,8 @@ import { useFormats } from '../../hooks/useFormats';
 import { describeInvalidCount } from '../../services/errorMessages';
 import { useIsLargeText } from '../../theme/typography';
 
+const MAX_INLINE_NAME_LENGTH = 20;
+
 interface MemberCountRowProps {
   /** Null for visitors. */
   member: Member | null;
@@ -29,8 +31,8 @@ export function MemberCountRow({
   onChange,
 }: MemberCountRowProps): ReactElement {
   const formats = useFormats();
-  const isLargeText = useIsLargeText();
   const label = getMemberLabel(member);
+  const isStacked = useIsLargeText() || label.length > MAX_INLINE_NAME_LENGTH;
   const kcalText = isPortionCount(count)
     ? `${formats.formatInteger(getPortionNutrients(batch, count).kcal)} kcal`
     : 'None';
@@ -39,8 +41,8 @@ export function MemberCountRow({
     <View className="py-1">
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <MemberAvatar member={member} />
-        {/* Large text takes the whole line, and the stepper wraps below it. */}
-        <View accessible className={isLargeText ? 'grow basis-2/3' : 'flex-1'}>
+        {/* A stacked name takes the whole line, so the stepper wraps below it. */}
+        <View accessible className={isStacked ? 'grow basis-2/3' : 'flex-1'}>
           <Typography variant="bodyStrong">{label}</Typography>
           <Typography variant="caption" color="foreground-muted">
             {kcalText}

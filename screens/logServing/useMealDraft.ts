@@ -85,7 +85,7 @@ export function useMealDraft(batches: ServableBatch[], options: MealDraftOptions
     dishes,
     focusedDish: dishes.find(dish => dish.batch.id === focusedBatchId),
     closedDishNames: Object.entries(selections)
-      .filter(([batchId]) => !findBatch(batchId))
+      .filter(([batchId, { counts }]) => !findBatch(batchId) && Object.values(counts).some(Boolean))
       .map(([, selection]) => selection.dishName),
     hasChoice: hasChoice || hasEditedCounts,
     hasEditedCounts,

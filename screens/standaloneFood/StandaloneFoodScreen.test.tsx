@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setBatchStatus } from '../../db/batches';
 import { listOpenBatches } from '../../db/batchQueries';
@@ -66,6 +66,17 @@ describe('a typed line', () => {
     await pressButtons(user, 'Log 1 serving');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose below, or change what you typed.');
+  });
+
+  test('that cannot be read takes its food from Ingredient search', async () => {
+    const { user } = await openForm();
+    await fillInput(LINE_FIELD, '2 qwzx');
+
+    await pressButtons(user, 'Search…');
+    await fireEvent.changeText(await screen.findByDisplayValue('qwzx'), 'guava');
+    await pressButtons(user, /^Guava/);
+
+    expect(await screen.findByText(/^2 pieces/)).toBeOnTheScreen();
   });
 
   test('is not discarded without a question', async () => {
