@@ -1,69 +1,17 @@
-import { execFileSync } from 'node:child_process';
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { loadBuildSettings } from '../buildSettings';
-
-const MAX_BYTECODE_BYTES = 7_500_000;
-const PLACEHOLDER_API_URL = 'https://api.example.com';
-const OUTPUT_DIRECTORY = 'dist/bundles';
-
-const hermescDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const hermescPath = `node_modules/hermes-compiler/hermesc/${hermescDirectory}/hermesc`;
-
-interface IndexMap {
-  sections: { map: { sources: string[] } }[];
-}
-
-function listDevelopmentSources(sourceMapPath: string): string[] {
-  const { sections }: IndexMap = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sections
-    .flatMap(section => section.map.sources)
-    .map(source => path.relative(process.cwd(), source))
-    .filter(source => /^(dev|test)\/|\.test\.tsx?$/.test(source));
-}
+import { buildBytecode, MAX_BYTECODE_BYTES, PLACEHOLDER_API_URL, platforms } from './releaseBundle';
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-function buildBundle(platform: string): void {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-
-  // The same options as the Gradle and Xcode release builds.
-  const bundleOptions = ['--entry-file=index.js', '--dev=false', '--minify=false'];
-  const outputOptions = [
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${OUTPUT_DIRECTORY}`,
-  ];
-  execFileSync(
-    'react-native',
-    ['bundle', `--platform=${platform}`, ...bundleOptions, ...outputOptions],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
-  );
-  execFileSync(
-    hermescPath,
-    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
-  );
-
-  const developmentSources = listDevelopmentSources(sourceMapPath);
-  if (developmentSources.length > 0) {
-    throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
-  }
-  const { size } = fs.statSync(bytecodePath);
-  console.log(`${bytecodePath}: ${formatMegabytes(size)}`);
-  if (size > MAX_BYTECODE_BYTES) {
+if (!loadBuildSettings().API_URL) {
+  console.log(`API_URL is not set, so these bundles use ${PLACEHOLDER_API_URL}.`);
+}
+for (const platform of platforms) {
+  const { bytecodePath, byteCount } = buildBytecode(platform);
+  console.log(`${bytecodePath}: ${formatMegabytes(byteCount)}`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
     throw new Error(`${bytecodePath} exceeds the limit of ${formatMegabytes(MAX_BYTECODE_BYTES)}.`);
   }
 }
-
-if (!loadBuildSettings().API_URL) {
-  console.log(`API_URL is not set, so these bundles use ${PLACEHOLDER_API_URL}.`);
-  process.env.API_URL = PLACEHOLDER_API_URL;
-}
-fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-['android', 'ios'].forEach(buildBundle);

@@ -2,11 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { showToast, showUndoToast } from '../components/toast';
 import { useLedgerStore } from '../contexts/LedgerContext';
-import { findBatch, listOpenBatches } from '../db/batchQueries';
+import { findBatch } from '../db/batchQueries';
+import { listServableBatches, type ServableBatch } from '../db/overviews';
 import {
   findServing,
   listBatchServings,
-  listRecentDishServings,
   listServings,
 } from '../db/servingQueries';
 import {
@@ -48,22 +48,11 @@ export function useBatchServings(batchId: string): UseQueryResult<ServingWithDis
   );
 }
 
-export interface ServableBatch extends StoredBatch {
-  recentDishServings: ServingWithDish[];
-}
-
-/** Loads the open batches with their dishes' history, so choosing one fills the form at once. */
 export function useServableBatches(): UseQueryResult<ServableBatch[]> {
   const { database } = useLedgerStore();
   return useQuery({
     queryKey: cacheKeys.servableBatches,
-    queryFn: async () =>
-      Promise.all(
-        (await listOpenBatches(database)).map(async batch => ({
-          ...batch,
-          recentDishServings: await listRecentDishServings(database, batch.dishKey),
-        })),
-      ),
+    queryFn: () => listServableBatches(database),
     // The form starts from its first result, which must not be a previous visit's.
     gcTime: 0,
   });

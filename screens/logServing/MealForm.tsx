@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
+import type { ServableBatch } from '../../db/overviews';
 import { getDayKey } from '../../domain/days';
 import { isBeforeCooking } from '../../domain/ledgerRules';
 import {
@@ -18,7 +19,7 @@ import {
   listDishPortions,
   sumDishKatoris,
 } from '../../domain/mealDraft';
-import { type ServableBatch, useLogMeal } from '../../hooks/useServings';
+import { useLogMeal } from '../../hooks/useServings';
 import { useServingTime } from '../../hooks/useServingTime';
 import { useSingleSave } from '../../hooks/useSingleSave';
 import type { StackRoutes } from '../../navigation/routes';

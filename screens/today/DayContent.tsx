@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MedicalNotice } from '../../components/MedicalNotice';
+import type { DayOverview } from '../../db/overviews';
 import type { DayKey } from '../../domain/days';
-import type { DayOverview } from '../../hooks/useDayOverview';
 import { BatchSection } from './BatchSection';
 import { MainActions } from './MainActions';
 import { NothingCooked } from './NothingCooked';

@@ -33,10 +33,11 @@ function createBrowserServices(phone: PhoneControls): Services {
   };
 }
 
-export async function startPhone(container: HTMLElement): Promise<void> {
+export async function startPhone(container: HTMLElement, replacedServices?: Partial<Services>): Promise<void> {
   window.phone = new PhoneControls();
   window.parent.postMessage('phoneStarted', location.origin);
   await loadFonts();
   showSystemBars();
-  createRoot(container).render(<App services={createBrowserServices(window.phone)} />);
+  const services = { ...createBrowserServices(window.phone), ...replacedServices };
+  createRoot(container).render(<App services={services} />);
 }
