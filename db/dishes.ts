@@ -1,58 +1,66 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { StoredBatch } from '../domain/entities/batch';
 import { normalizeText } from '../domain/text';
 import { isCookedBatch } from './batchQueries';
-import { batches } from './schema';
+import { batches, dishes } from './schema';
 import type { Database } from './store';
 
-/** SQLite would read every batch for a GROUP BY; this seeks from one key to the next in the index. */
-const withDishKeys = sql`
-  WITH RECURSIVE dish_keys(dish_key) AS (
-    SELECT min(dish_key) FROM batches
-    UNION ALL
-    SELECT (SELECT min(dish_key) FROM batches WHERE batches.dish_key > dish_keys.dish_key)
-    FROM dish_keys WHERE dish_key IS NOT NULL
-  )
-`;
+/** A household cooks about six dishes a day, so this reaches back to yesterday's. */
+const SUGGESTED_DISH_COUNT = 10;
 
-/** Lists the keys that contain every word of `query`, for cooked and standalone batches. */
-export async function findDishKeys(database: Database, query: string): Promise<string[]> {
-  const rows = await database.values<[string]>(
-    sql`${withDishKeys} SELECT dish_key FROM dish_keys WHERE dish_key IS NOT NULL`,
-  );
-  const words = normalizeText(query).split(' ');
-  return rows.flat().filter(dishKey => words.every(word => dishKey.includes(word)));
+/** Bounds the SQL expression for pasted text. No dish needs more words to be found. */
+const MAX_QUERY_WORDS = 30;
+
+/** Matches the dish keys that contain every word of `query`. */
+export function hasDishWords(dishKey: Column, query: string): SQL | undefined {
+  const words = normalizeText(query).split(' ').slice(0, MAX_QUERY_WORDS);
+  return and(...words.map(word => sql`instr(${dishKey}, ${word}) > 0`));
 }
 
-/** Lists the key of every dish that the household has cooked, most recently cooked first. */
-export async function listDishKeys(database: Database): Promise<string[]> {
-  const rows = await database.values<[string]>(sql`
-    ${withDishKeys}
-    SELECT dish_key, (
-      SELECT cooked_at FROM batches
-      WHERE batches.dish_key = dish_keys.dish_key AND ${isCookedBatch}
-      ORDER BY cooked_at DESC LIMIT 1
-    ) AS last_cooked_at
-    FROM dish_keys WHERE last_cooked_at IS NOT NULL ORDER BY last_cooked_at DESC
-  `);
-  return rows.map(([dishKey]) => dishKey);
+/** Updates the dishes of `savedBatches`, and those that they belonged to before a rename. */
+export async function refreshDishes(
+  transaction: Database,
+  savedBatches: Pick<StoredBatch, 'id' | 'dishKey'>[],
+): Promise<void> {
+  const batchIds = savedBatches.map(batch => batch.id);
+  const dishKeys = [...new Set(savedBatches.map(batch => batch.dishKey))];
+  const selectLatest = (column: typeof batches.id | typeof batches.cookedAt): SQL =>
+    sql`${transaction
+      .select({ column })
+      .from(batches)
+      .where(and(eq(batches.dishKey, dishes.dishKey), isCookedBatch))
+      .orderBy(desc(batches.cookedAt))
+      .limit(1)}`;
+
+  await transaction
+    .insert(dishes)
+    .values(dishKeys.map(dishKey => ({ dishKey })))
+    .onConflictDoNothing();
+  await transaction
+    .update(dishes)
+    .set({ latestBatchId: selectLatest(batches.id), lastCookedAt: selectLatest(batches.cookedAt) })
+    .where(or(inArray(dishes.dishKey, dishKeys), inArray(dishes.latestBatchId, batchIds)));
 }
 
-/** Returns the latest cooked batch of each dish, in the order of `dishKeys`. */
-export async function listLatestBatches(
-  database: Database,
-  dishKeys: string[],
-): Promise<StoredBatch[]> {
-  const results = await Promise.all(
-    dishKeys.map(dishKey =>
-      database
-        .select()
-        .from(batches)
-        .where(and(eq(batches.dishKey, dishKey), isCookedBatch))
-        .orderBy(desc(batches.cookedAt))
-        .limit(1),
-    ),
-  );
-  return results.flat();
+/** Lists the latest cooked batch of the most recent dishes that match `typedName`, newest first. */
+export function listLatestBatches(database: Database, typedName: string): Promise<StoredBatch[]> {
+  return database
+    .select(getTableColumns(batches))
+    .from(dishes)
+    .innerJoin(batches, eq(batches.id, dishes.latestBatchId))
+    .where(and(isNotNull(dishes.lastCookedAt), hasDishWords(dishes.dishKey, typedName)))
+    .orderBy(desc(dishes.lastCookedAt))
+    .limit(SUGGESTED_DISH_COUNT);
 }

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../services/keyValueStore';
-import { entityTables, syncStates } from './schema';
+import { dishes, entityTables, syncStates } from './schema';
 import type { Database, LedgerStore } from './store';
 
 /** Every key-value entry that belongs to the ledger starts with this, and is erased with it. */
@@ -9,7 +9,7 @@ export async function deleteLedgerData(
   transaction: Database,
   keyValueStore: KeyValueStore,
 ): Promise<void> {
-  for (const table of [...Object.values(entityTables), syncStates]) {
+  for (const table of [...Object.values(entityTables), dishes, syncStates]) {
     await transaction.delete(table);
   }
   const keys = await keyValueStore.getAllKeys();

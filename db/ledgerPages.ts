@@ -1,12 +1,12 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, desc, eq, exists, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, desc, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { LedgerRows } from '../domain/ledgerDays';
 import { isCookedBatch, listCookedBatches } from './batchQueries';
 import { isInTimeRange } from './conditions';
-import { findDishKeys } from './dishes';
+import { buildSearchCondition } from './dishSearch';
 import { batches, servings } from './schema';
-import { isBatchOfServing, listServingsWhere } from './servingQueries';
+import { isBatchOfServing, isServedTo, listServingsWhere } from './servingQueries';
 import type { Database } from './store';
 
 /** A page ends with the day of this row, counted from its newest serving or batch. */
@@ -22,13 +22,6 @@ export interface LedgerFilter {
 export interface LedgerPage extends LedgerRows {
   /** The `end` of the next, older page. Null on the last page. */
   nextEnd: number | null;
-}
-
-function isServedTo(memberId: LedgerFilter['memberId']): SQL | undefined {
-  if (memberId === undefined) {
-    return undefined;
-  }
-  return memberId === null ? isNull(servings.memberId) : eq(servings.memberId, memberId);
 }
 
 function getPageStart([lastRow]: { time: number }[]): number {
@@ -90,17 +83,7 @@ async function listPageByDish(
   { memberId, dishQuery }: LedgerFilter,
   end: number,
 ): Promise<LedgerPage> {
-  const memberServings = database
-    .select({ id: servings.id })
-    .from(servings)
-    .where(and(eq(servings.batchId, batches.id), isNull(servings.deletedAt), isServedTo(memberId)));
-  const isMatch = and(
-    inArray(batches.dishKey, await findDishKeys(database, dishQuery)),
-    // Naming each type lets SQLite go on to the time column of the dish index.
-    inArray(batches.batchType, ['cooked', 'standalone']),
-    isNull(batches.deletedAt),
-    memberId === undefined ? undefined : exists(memberServings),
-  );
+  const isMatch = await buildSearchCondition(database, { memberId, dishQuery }, end);
   const start = await findBatchPageStart(database, isMatch, end);
   const pageBatches = await database
     .select()

@@ -6,6 +6,7 @@ import { splitIntoChunks } from '../domain/collections';
 import type { RowSet } from '../domain/entities/entity';
 import { normalizeText } from '../domain/text';
 import type { KeyValueStore } from '../services/keyValueStore';
+import { refreshDishes } from './dishes';
 import { batches, entityTables, servings, tableEntityNames } from './schema';
 import type { Database } from './store';
 import { storeSettings } from './storedSettings';
@@ -54,7 +55,7 @@ async function refreshRemainders(transaction: Database, batchIds: string[]): Pro
 }
 
 /**
- * Stores `rows` as given and keeps the derived columns current. A user's change goes through
+ * Stores `rows` as given and keeps the derived data current. A user's change goes through
  * `writeLedger`, which also queues it; only pulled rows come here directly.
  */
 export async function saveRows(
@@ -74,6 +75,9 @@ export async function saveRows(
     ...(rows.serving ?? []).map(serving => serving.batchId),
   ]);
   await refreshRemainders(transaction, [...changedBatchIds]);
+  for (const chunk of splitIntoChunks(tableRows.batch ?? [], ROWS_PER_STATEMENT)) {
+    await refreshDishes(transaction, chunk);
+  }
   for (const settings of rows.settings ?? []) {
     await storeSettings(keyValueStore, settings);
   }

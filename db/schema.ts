@@ -68,6 +68,24 @@ export const batches = sqliteTable(
   ],
 );
 
+/**
+ * On the device only: one row for each `dishKey` that a batch has had, which `saveRows` derives.
+ * A search by name reads this table instead of the batches.
+ */
+export const dishes = sqliteTable(
+  'dishes',
+  {
+    dishKey: text().primaryKey(),
+    // Both are null if the dish has only standalone or deleted batches.
+    latestBatchId: text(),
+    lastCookedAt: integer(),
+  },
+  table => [
+    index('dishes_by_time').on(table.lastCookedAt, table.dishKey),
+    index('dishes_by_batch').on(table.latestBatchId),
+  ],
+);
+
 export const servings = sqliteTable(
   'servings',
   {
@@ -83,7 +101,8 @@ export const servings = sqliteTable(
   },
   table => [
     index('servings_by_time').on(table.servedAt),
-    index('servings_by_batch').on(table.batchId),
+    // Without `memberId`, SQLite would look for a member's serving of a batch among all of theirs.
+    index('servings_by_batch').on(table.batchId, table.memberId),
     index('servings_by_member').on(table.memberId, table.servedAt),
   ],
 );

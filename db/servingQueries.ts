@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { TimeRange } from '../domain/days';
 import type { ServingWithDish } from '../domain/entities/serving';
@@ -13,7 +13,15 @@ export const isBatchOfServing = and(eq(batches.id, servings.batchId), isNull(bat
 /** Reaches past batches of a dish that were discarded, or served only to visitors. */
 const RECENT_DISH_BATCH_COUNT = 6;
 
-/** Lists in time order. */
+/** Null selects visitors, and undefined selects everyone. */
+export function isServedTo(memberId: string | null | undefined): SQL | undefined {
+  if (memberId === undefined) {
+    return undefined;
+  }
+  return memberId === null ? isNull(servings.memberId) : eq(servings.memberId, memberId);
+}
+
+/** Lists in time order, and the servings of one meal in the order in which they were saved. */
 export function listServingsWhere(
   database: Database,
   condition: SQL | undefined,
@@ -28,7 +36,7 @@ export function listServingsWhere(
     .from(servings)
     .innerJoin(batches, isBatchOfServing)
     .where(and(isNull(servings.deletedAt), condition))
-    .orderBy(servings.servedAt);
+    .orderBy(servings.servedAt, sql`${servings}.rowid`);
 }
 
 export function listServings(database: Database, range: TimeRange): Promise<ServingWithDish[]> {

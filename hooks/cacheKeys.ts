@@ -11,8 +11,7 @@ export const cacheKeys = {
   members: ['ledger', 'members'],
   ingredients: ['ledger', 'ingredients'],
   corrections: ['ledger', 'corrections'],
-  dishKeys: ['ledger', 'dishKeys'],
-  latestBatches: (dishKeys: string[]) => ['ledger', 'latestBatches', dishKeys],
+  latestBatches: (typedName: string) => ['ledger', 'latestBatches', typedName],
   editorSource: (batchId?: string, sourceBatchId?: string) => [
     'editorSource',
     batchId,

@@ -4,11 +4,7 @@ import { showToast, showUndoToast } from '../components/toast';
 import { useLedgerStore } from '../contexts/LedgerContext';
 import { findBatch } from '../db/batchQueries';
 import { listServableBatches, type ServableBatch } from '../db/overviews';
-import {
-  findServing,
-  listBatchServings,
-  listServings,
-} from '../db/servingQueries';
+import { findServing, listBatchServings, listServings } from '../db/servingQueries';
 import {
   deleteServings,
   logMeal,

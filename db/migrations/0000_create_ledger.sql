@@ -22,6 +22,14 @@ CREATE TABLE `batches` (
 CREATE INDEX `batches_by_time` ON `batches` (`cooked_at`);--> statement-breakpoint
 CREATE INDEX `batches_by_remainder` ON `batches` (`status`,`batch_type`,`remaining_katoris`);--> statement-breakpoint
 CREATE INDEX `batches_by_dish` ON `batches` (`dish_key`,`batch_type`,`cooked_at`);--> statement-breakpoint
+CREATE TABLE `dishes` (
+	`dish_key` text PRIMARY KEY NOT NULL,
+	`latest_batch_id` text,
+	`last_cooked_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `dishes_by_time` ON `dishes` (`last_cooked_at`,`dish_key`);--> statement-breakpoint
+CREATE INDEX `dishes_by_batch` ON `dishes` (`latest_batch_id`);--> statement-breakpoint
 CREATE TABLE `ingredients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -78,7 +86,7 @@ CREATE TABLE `servings` (
 );
 --> statement-breakpoint
 CREATE INDEX `servings_by_time` ON `servings` (`served_at`);--> statement-breakpoint
-CREATE INDEX `servings_by_batch` ON `servings` (`batch_id`);--> statement-breakpoint
+CREATE INDEX `servings_by_batch` ON `servings` (`batch_id`,`member_id`);--> statement-breakpoint
 CREATE INDEX `servings_by_member` ON `servings` (`member_id`,`served_at`);--> statement-breakpoint
 CREATE TABLE `sync_states` (
 	`entity` text PRIMARY KEY NOT NULL,

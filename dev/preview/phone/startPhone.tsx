@@ -33,7 +33,10 @@ function createBrowserServices(phone: PhoneControls): Services {
   };
 }
 
-export async function startPhone(container: HTMLElement, replacedServices?: Partial<Services>): Promise<void> {
+export async function startPhone(
+  container: HTMLElement,
+  replacedServices?: Partial<Services>,
+): Promise<void> {
   window.phone = new PhoneControls();
   window.parent.postMessage('phoneStarted', location.origin);
   await loadFonts();
