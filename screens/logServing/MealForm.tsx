@@ -103,7 +103,12 @@ export function MealForm({ batches, batchId, dayKey, memberId }: MealFormProps):
           <BatchPicker draft={draft} firstBatchId={batchId} />
           <DishCounts draft={draft} />
           <DateTimeRow label="When" value={getServedAt()} onChange={pickTime} />
-          <LinkButton label="Something not from a pot" icon={Apple} onPress={openStandaloneFood} />
+          <LinkButton
+            label="Something not from a pot"
+            icon={Apple}
+            className="-mt-3"
+            onPress={openStandaloneFood}
+          />
         </>
       ) : (
         <NoOpenBatches
