@@ -29,9 +29,12 @@ interface ValidationContext extends Pick<ParseContext, 'locale' | 'measures'> {
   batch: StoredBatch | null;
 }
 
-function getLinesError({ lines, lineText }: BatchDraft): string | undefined {
+function getLinesError({ lines, lineText, pastedText }: BatchDraft): string | undefined {
   const flaggedLines = lines.filter(isFlaggedLine);
   const oversizedLine = lines.filter(isResolvedLine).find(line => line.grams > limits.lineGrams);
+  if (pastedText.trim() !== '') {
+    return 'Your pasted list isn’t in the pot yet. Add it or clear it.';
+  }
   if (lines.length === 0) {
     return 'Add at least one ingredient.';
   }

@@ -16,7 +16,7 @@ import { useTodayKey } from '../../hooks/useTodayKey';
 import { DishTile } from './DishTile';
 import type { DraftProps } from './useBatchDraft';
 
-const MAX_SUGGESTION_COUNT = 10;
+const MAX_TEMPLATE_COUNT = 8;
 
 /** Offers the household's earlier dishes, then the templates. A choice fills the whole form. */
 export function DishSuggestions({ state, context }: DraftProps): ReactElement | null {
@@ -40,7 +40,7 @@ export function DishSuggestions({ state, context }: DraftProps): ReactElement | 
   }
   const templates = findTemplates(ingredientSource.listTemplates(), dishName)
     .filter(({ name }) => !batches.some(({ dishKey }) => dishKey === normalizeText(name)))
-    .slice(0, MAX_SUGGESTION_COUNT - batches.length);
+    .slice(0, MAX_TEMPLATE_COUNT);
   if (batches.length + templates.length === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listOpenBatches } from '../../db/batchQueries';
 import { listIngredients } from '../../db/ingredients';
@@ -103,6 +103,16 @@ describe('a pasted list', () => {
     await pressButton('Add to pot');
 
     expect(screen.getAllByRole('button', { name: / kcal$/ })).toHaveLength(2);
+  });
+
+  test('that was closed without adding blocks saving', async () => {
+    await enterDal();
+    await pressButton('Paste a list');
+    await fillFields({ 'Ingredient list': '2 onions' });
+    await fireEvent(screen.getByLabelText('Ingredient list'), 'requestClose');
+    await pressButton('Save pot');
+
+    expect(await screen.findByText(/^Your pasted list isn’t in the pot yet/)).toBeOnTheScreen();
   });
 
   test.each([

@@ -22,14 +22,17 @@ export function LinesSection({
   onSubmitBlank,
   ...draftProps
 }: LinesSectionProps): ReactElement {
-  const { lines } = draftProps.state.draft;
+  const { lines, pastedText } = draftProps.state.draft;
   const { editedSubject, actions } = useLineActions(draftProps);
   const [isPasting, setIsPasting] = useState(false);
 
   return (
     <Section
       title="Ingredients"
-      action={{ label: 'Paste a list', onPress: () => setIsPasting(true) }}
+      action={{
+        label: pastedText.trim() === '' ? 'Paste a list' : 'Finish pasted list',
+        onPress: () => setIsPasting(true),
+      }}
     >
       <Card isFlush>
         <LineList lines={lines} context={draftProps.context} actions={actions} />

@@ -7,7 +7,7 @@ import { MedicalNotice } from '../../components/MedicalNotice';
 
 export function AddManuallyFooter({ onPress }: { onPress: () => void }): ReactElement {
   return (
-    <FooterPanel isPlain>
+    <FooterPanel>
       <Button label="Add manually" icon={Plus} variant="secondary" onPress={onPress} />
       <MedicalNotice />
     </FooterPanel>

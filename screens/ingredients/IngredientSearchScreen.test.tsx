@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createIngredient, listIngredients } from '../../db/ingredients';
+import { bundledIngredientSource } from '../../services/ingredientSource';
 import {
   fillFields,
   findButton,
@@ -50,6 +51,13 @@ test('lists the user’s own matches before the catalog’s', async () => {
 
   await screen.findByText('Yours');
   expect(listResultNames()).toEqual(['Mixed lentils', 'Lentils']);
+});
+
+test('marks an approximate food', async () => {
+  await openSearch({ services: { ingredientSource: bundledIngredientSource } });
+  await fillFields({ 'Ingredient name': 'jaggery' });
+
+  expect(await findButton(/^Jaggery, Approximate/)).toBeOnTheScreen();
 });
 
 test('credits the sources', async () => {

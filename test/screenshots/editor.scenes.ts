@@ -8,6 +8,7 @@ import { addBatch, addMember, addServing } from '../ledger/factories';
 import { defineScenes } from './defineScenes';
 
 const DAL_LINES = ['1 cup toor dal', '1 onion', '2 tomatoes', '2 tbsp ghee'];
+const LONG_DISH_NAME = 'Hyderabadi vegetable dum biryani with fried onions and raita';
 
 type Fixtures = { page: Page; phone: Phone };
 
@@ -56,11 +57,16 @@ defineScenes({
   },
   'editor-flagged-lines': async ({ page, phone }) => {
     await openBlankEditor({ page, phone });
-    await getField(page, 'Dish name').fill(
-      'Hyderabadi vegetable dum biryani with fried onions and raita',
-    );
+    await getField(page, 'Dish name').fill('Poha');
     await typeLines(page, ['1 cup dal', 'oil as required', 'dadi ka secret mix', '1 katori poha']);
     await expect(page.getByText('not counted yet')).toBeVisible();
+  },
+  'editor-long-name': async ({ page, phone }) => {
+    await openBlankEditor({ page, phone });
+    await getField(page, 'Dish name').fill(LONG_DISH_NAME);
+    await typeLines(page, ['२ कटोरी चावल']);
+    await getField(page, 'Add an ingredient').fill('1-1/2 cups whole wheat flour, sifted');
+    await expect(getButton(page, /^Add Atta/)).toBeVisible();
   },
   'editor-errors': async ({ page, phone }) => {
     await openBlankEditor({ page, phone });
@@ -88,12 +94,6 @@ defineScenes({
     await getField(page, 'Weight of 1 piece').fill('150');
     await expect(page.getByRole('switch')).toBeVisible();
   },
-  'editor-line-unit': async ({ page, phone }) => {
-    await enterDal({ page, phone });
-    await getButton(page, /^Onion,/).click();
-    await getButton(page, /^Unit,/).click();
-    await expect(page.getByRole('radio', { name: 'cups' })).toBeVisible();
-  },
   'editor-restored-draft': async ({ page, phone }) => {
     await enterDal({ page, phone });
     await getField(page, 'Amount made').fill('4.3');
@@ -118,3 +118,16 @@ defineScenes({
     await expect(page.getByText('Update past servings too?')).toBeVisible();
   },
 });
+
+// react-native-element-dropdown has no prop that names its modal.
+defineScenes(
+  {
+    'editor-line-unit': async ({ page, phone }) => {
+      await enterDal({ page, phone });
+      await getButton(page, /^Onion,/).click();
+      await getButton(page, /^Unit,/).click();
+      await expect(page.getByRole('radio', { name: 'cups' })).toBeVisible();
+    },
+  },
+  ['aria-dialog-name'],
+);
