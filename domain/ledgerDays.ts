@@ -20,6 +20,10 @@ export interface LedgerDay {
   entries: LedgerEntry[];
 }
 
+function sortNewestFirst(entries: LedgerEntry[]): LedgerEntry[] {
+  return entries.sort((first, second) => second.time - first.time);
+}
+
 function summarizeDay(dayKey: DayKey, entries: LedgerEntry[]): LedgerDay {
   const servings = entries.flatMap(entry => (entry.type === 'serving' ? [entry.row] : []));
   return {
@@ -32,10 +36,24 @@ function summarizeDay(dayKey: DayKey, entries: LedgerEntry[]): LedgerDay {
 
 /** Groups by local day, newest first. A serving sorts above a batch of the same time. */
 export function groupByDay({ batches, servings }: LedgerRows): LedgerDay[] {
-  const entries = [
+  const entries = sortNewestFirst([
     ...servings.map((row): LedgerEntry => ({ type: 'serving', time: row.servedAt, row })),
     ...batches.map((row): LedgerEntry => ({ type: 'batch', time: row.cookedAt, row })),
-  ].sort((first, second) => second.time - first.time);
+  ]);
   const entriesByDay = groupBy(entries, entry => getDayKey(entry.time));
   return [...entriesByDay].map(([dayKey, dayEntries]) => summarizeDay(dayKey, dayEntries));
+}
+
+/**
+ * Joins the days of several pages, newest first. A dish search pages by batch, so the servings of
+ * a leftover can belong to a day that an earlier page has too.
+ */
+export function mergeDays(days: LedgerDay[]): LedgerDay[] {
+  return [...groupBy(days, day => day.dayKey)]
+    .flatMap(([dayKey, parts]) =>
+      parts.length === 1
+        ? parts
+        : summarizeDay(dayKey, sortNewestFirst(parts.flatMap(part => part.entries))),
+    )
+    .sort((first, second) => (first.dayKey < second.dayKey ? 1 : -1));
 }

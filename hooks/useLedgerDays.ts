@@ -8,16 +8,28 @@ import {
 
 import { useLedgerStore } from '../contexts/LedgerContext';
 import { listLedgerPage, type LedgerFilter, type LedgerPage } from '../db/ledgerPages';
+import type { Database } from '../db/store';
 import { getDayRange, type DayKey } from '../domain/days';
-import { groupByDay, type LedgerDay } from '../domain/ledgerDays';
+import { groupByDay, mergeDays, type LedgerDay } from '../domain/ledgerDays';
 import { limits } from '../domain/limits';
 import { cacheKeys } from './cacheKeys';
 
-function selectDays({ pages }: InfiniteData<LedgerPage>): LedgerDay[] {
-  return groupByDay({
-    batches: pages.flatMap(page => page.batches),
-    servings: pages.flatMap(page => page.servings),
-  });
+interface DayPage extends Pick<LedgerPage, 'nextEnd'> {
+  days: LedgerDay[];
+}
+
+/** Grouping here, once for each page, keeps a long scroll from regrouping all earlier pages. */
+async function readDayPage(
+  database: Database,
+  filter: LedgerFilter,
+  end: number,
+): Promise<DayPage> {
+  const page = await listLedgerPage(database, filter, end);
+  return { days: groupByDay(page), nextEnd: page.nextEnd };
+}
+
+function selectDays({ pages }: InfiniteData<DayPage>): LedgerDay[] {
+  return mergeDays(pages.flatMap(page => page.days));
 }
 
 /** Pages back through the ledger from `lastDayKey`, or from its newest entry. */
@@ -29,7 +41,7 @@ export function useLedgerDays(
   const end: number = lastDayKey ? getDayRange(lastDayKey).end : limits.timestamp;
   return useInfiniteQuery({
     queryKey: cacheKeys.ledgerPages(filter, end),
-    queryFn: ({ pageParam }) => listLedgerPage(database, filter, pageParam),
+    queryFn: ({ pageParam }) => readDayPage(database, filter, pageParam),
     initialPageParam: end,
     getNextPageParam: page => page.nextEnd,
     select: selectDays,

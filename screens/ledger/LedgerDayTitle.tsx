@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SectionTitle } from '../../components/SectionTitle';
@@ -7,7 +7,11 @@ import type { LedgerDay } from '../../domain/ledgerDays';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
 
-export function LedgerDayTitle({ day }: { day: LedgerDay }): ReactElement {
+export const LedgerDayTitle = memo(function LedgerDayTitleView({
+  day,
+}: {
+  day: LedgerDay;
+}): ReactElement {
   const { formatInteger, formatRelativeDay } = useFormats();
   const todayKey = useTodayKey();
   const details = [
@@ -22,4 +26,4 @@ export function LedgerDayTitle({ day }: { day: LedgerDay }): ReactElement {
       />
     </View>
   );
-}
+});

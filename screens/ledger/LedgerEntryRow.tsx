@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DishArtwork } from '../../components/artwork/DishArtwork';
@@ -37,7 +37,11 @@ interface LedgerEntryRowProps {
 }
 
 /** One slice of a day's card. */
-export function LedgerEntryRow({ entry, isFirst, isLast }: LedgerEntryRowProps): ReactElement {
+export const LedgerEntryRow = memo(function LedgerEntryRowView({
+  entry,
+  isFirst,
+  isLast,
+}: LedgerEntryRowProps): ReactElement {
   const navigation = useNavigation();
   const { id } = entry.row;
   return (
@@ -60,4 +64,4 @@ export function LedgerEntryRow({ entry, isFirst, isLast }: LedgerEntryRowProps):
       </View>
     </View>
   );
-}
+});
