@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { setClock } from '../../test/clock';
@@ -28,6 +28,20 @@ describe('the email field', () => {
 
     await screen.findByText('Check your email');
     expect(api.listBodies('/auth/code')).toEqual([{ email: TEST_EMAIL }]);
+  });
+
+  test('sends one code for a double tap', async () => {
+    const { api, user } = await renderWelcome();
+    await user.paste(screen.getByLabelText('Your email'), TEST_EMAIL);
+    const { onClick } = screen.getByRole('button', { name: 'Email me a code' }).props;
+
+    await act(() => {
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
+    });
+
+    await screen.findByText('Check your email');
+    expect(api.listBodies('/auth/code')).toHaveLength(1);
   });
 
   test('refuses a malformed address without a request', async () => {
