@@ -33,6 +33,12 @@ test.each([
   expect(resources).toContain(`"primary">${primary}<`);
 });
 
+test('the installed Notifee does not reflect on a method that React Native has removed', () => {
+  const sourceDirectory = 'node_modules/@notifee/react-native/android/src/main/java';
+  const source = readText(`${sourceDirectory}/io/invertase/notifee/HeadlessTask.java`);
+  expect(source).not.toContain('getMethod("getBridgelessEnabled")');
+});
+
 test('iOS release builds have no exception to App Transport Security', () => {
   expect(readText('ios/Degchi/Info.plist')).not.toContain('NSAppTransportSecurity');
 });
