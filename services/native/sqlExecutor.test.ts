@@ -10,6 +10,13 @@ test('returns the raw rows of a statement', async () => {
   expect(await executor.execute('SELECT ?, ?', ['Dal', 4])).toEqual([['Dal', 4]]);
 });
 
+test('keeps temporary data in memory', async () => {
+  const executeRaw = jest.fn();
+  open.mockReturnValue({ executeRaw });
+  await openNativeSqlExecutor();
+  expect(executeRaw).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
+});
+
 test('rejects when the database cannot be opened', async () => {
   open.mockImplementation(() => {
     throw new Error('unable to open database file');
