@@ -48,3 +48,12 @@ test('a reset cancels the scheduled retry', () => {
 
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('failures before a scheduled retry do not lengthen the delay', () => {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  const backoff = new Backoff();
+  backoff.scheduleRetry(() => {});
+  backoff.scheduleRetry(() => {});
+
+  expect(measureDelays(backoff, 1)).toEqual([1_000]);
+});
