@@ -7,12 +7,12 @@ from fastapi.testclient import TestClient
 from sqlalchemy import create_engine
 from sqlalchemy.orm import Session
 
-from degchi.config import Settings
 from degchi.database import Base, parse_database_url
 from degchi.main import create_app
 from dev.database import create_temporary_database, migrate_database
 from dev.fake_stores.stores import FakeStores
-from dev.mail_catcher import MailCatcher, find_free_port, run_smtp_server
+from dev.mail_catcher import MailCatcher, run_smtp_server
+from tests.settings import build_settings
 from tests.users import create_signed_in_user
 
 
@@ -42,17 +42,7 @@ def database(engine):
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        secret_key=secrets.token_hex(),
-        user_files_directory=tmp_path / "user-files",
-        operator_name="Degchi Test Kitchen",
-        support_email="support@example.com",
-        smtp_host="127.0.0.1",
-        smtp_port=find_free_port(),
-        smtp_security="none",
-        mail_from="Degchi <hello@example.com>",
-    )
+    return build_settings(database_url, tmp_path, secret_key=secrets.token_hex())
 
 
 @pytest.fixture
