@@ -6,10 +6,7 @@ import {
   createEmail,
   deleteAccount,
   enterCode,
-  getButton,
-  getText,
   openPlusCard,
-  openTab,
   readCode,
   requestCode,
   setPurchaseBehavior,
@@ -19,22 +16,24 @@ import {
   startWithPlus,
   waitForBackup,
 } from './support/account';
+import { getButton, getText, openTab, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const EMPTY_TODAY = /Nothing cooked today/;
 
 test('acceptance 7: Add member opens Upgrade on the free plan with 2 members', async ({
+  page,
   phone,
 }) => {
   await phone.startWithLedger(async store => {
     await addMember(store, { name: 'Asha' });
     await addMember(store, { name: 'Ravi' });
   });
-  await openTab(phone, 'Settings');
+  await openTab(page, 'Settings');
 
-  await getButton(phone, 'Add member').click();
+  await tapButton(page, 'Add member');
 
-  await expect(getText(phone, 'Room for the whole household')).toBeVisible();
+  await expect(getText(page, 'Room for the whole household')).toBeVisible();
 });
 
 test('acceptance 11: Plus becomes active only after the server confirms the payment', async ({
@@ -44,13 +43,13 @@ test('acceptance 11: Plus becomes active only after the server confirms the paym
   await startOnUpgrade(phone);
   await page.route('**/entitlement/verify', route => route.abort());
 
-  await getButton(phone, 'Get Plus').click();
-  await expect(getButton(phone, 'Check again')).toBeVisible();
+  await tapButton(page, 'Get Plus');
+  await expect(getButton(page, 'Check again')).toBeVisible();
   expect(await page.evaluate(() => window.phone.billing.state.receipts)).toHaveLength(1);
 
   await page.unroute('**/entitlement/verify');
-  await getButton(phone, 'Check again').click();
-  await expect(getText(phone, 'Plus is active')).toBeVisible();
+  await tapButton(page, 'Check again');
+  await expect(getText(page, 'Plus is active')).toBeVisible();
 });
 
 test('acceptance 11: Plus stays pending if the app is closed mid-payment', async ({
@@ -59,13 +58,13 @@ test('acceptance 11: Plus stays pending if the app is closed mid-payment', async
 }) => {
   await startOnUpgrade(phone);
   await setPurchaseBehavior(phone, 'neverReturns');
-  await getButton(phone, 'Get Plus').click();
+  await tapButton(page, 'Get Plus');
   await page.waitForFunction(() => window.phone.billing.state.unfinishedAccountId);
 
   await phone.restart();
   await openPlusCard(phone);
-  await getButton(phone, 'Check again').click();
-  await expect(getText(phone, /Not confirmed yet/)).toBeVisible();
+  await tapButton(page, 'Check again');
+  await expect(getText(page, /Not confirmed yet/)).toBeVisible();
 
   await setPurchaseState(phone, 'active');
   await phone.restart();
@@ -81,44 +80,47 @@ test('acceptance 12: after Delete account, signing in again finds no batches, me
   await deleteAccount(phone);
   await signIn(phone, email);
 
-  await getButton(phone, 'Skip').click();
+  await tapButton(page, 'Skip');
   // With Plus restored, anything left on the server would be pulled.
   await openPlusCard(phone);
-  await getButton(phone, 'Restore purchase').click();
-  await getButton(phone, 'Done').click();
+  await tapButton(page, 'Restore purchase');
+  await tapButton(page, 'Done');
   await waitForBackup(phone);
-  await expect(getButton(phone, /^Me,/)).toBeVisible();
-  await expect(getButton(phone, /^Asha,/)).toHaveCount(0);
-  await openTab(phone, 'Today');
-  await expect(getText(phone, EMPTY_TODAY)).toBeVisible();
+  await expect(getButton(page, /^Me,/)).toBeVisible();
+  await expect(getButton(page, /^Asha,/)).toHaveCount(0);
+  await openTab(page, 'Today');
+  await expect(getText(page, EMPTY_TODAY)).toBeVisible();
   await expect(page.getByText('Dal', { exact: true })).toHaveCount(0);
 });
 
-test('Delete account cancels the scheduled reminders', async ({ phone }) => {
+test('Delete account cancels the scheduled reminders', async ({ page, phone }) => {
   const countTriggers = async () => (await phone.getNotificationState()).triggers.length;
   await startWithPlus(phone);
-  await getButton(phone, /^Reminders/).click();
-  await getButton(phone, 'Add reminder').click();
-  await getButton(phone, 'Save reminder').click();
+  await tapButton(page, /^Reminders/);
+  await tapButton(page, 'Add reminder');
+  await tapButton(page, 'Save reminder');
   await expect.poll(countTriggers).toBe(7);
-  await getButton(phone, 'Back').click();
+  await tapButton(page, 'Back');
 
   await deleteAccount(phone);
 
   await expect.poll(countTriggers).toBe(0);
 });
 
-test('a wrong code shows an error, and the mailed one then leads to Setup', async ({ phone }) => {
+test('a wrong code shows an error, and the mailed one then leads to Setup', async ({
+  page,
+  phone,
+}) => {
   const email = createEmail();
   await phone.launch();
   await requestCode(phone, email.toUpperCase());
   const code = await readCode(phone, email);
 
   await enterCode(phone, code === '000000' ? '000001' : '000000');
-  await expect(getText(phone, /That code isn’t right/)).toBeVisible();
+  await expect(getText(page, /That code isn’t right/)).toBeVisible();
   await enterCode(phone, code);
 
-  await expect(getText(phone, 'Where do you cook?')).toBeVisible();
+  await expect(getText(page, 'Where do you cook?')).toBeVisible();
 });
 
 test('the sixth code in an hour shows how long to wait', async ({ page, phone }) => {
@@ -130,7 +132,7 @@ test('the sixth code in an hour shows how long to wait', async ({ page, phone })
 
   await requestCode(phone, email);
 
-  await expect(getText(phone, /Too many tries\. Wait \d+ minutes?/)).toBeVisible();
+  await expect(getText(page, /Too many tries\. Wait \d+ minutes?/)).toBeVisible();
 });
 
 test('a server that never answers shows a retry message and the guest option', async ({
@@ -142,55 +144,56 @@ test('a server that never answers shows a retry message and the guest option', a
 
   await requestCode(phone, createEmail());
 
-  await expect(getText(phone, /taking too long/)).toBeVisible({ timeout: 30_000 });
-  await expect(getButton(phone, 'Continue as guest')).toBeEnabled();
+  await expect(getText(page, /taking too long/)).toBeVisible({ timeout: 30_000 });
+  await expect(getButton(page, 'Continue as guest')).toBeEnabled();
 });
 
-test('Plus allows a third member after an offline restart', async ({ phone }) => {
+test('Plus allows a third member after an offline restart', async ({ page, phone }) => {
   await startWithPlus(phone, async store => {
     await addServedDal(store);
     await addMember(store, { name: 'Ravi' });
   });
   await phone.setOffline(true);
   await phone.restart();
-  await openTab(phone, 'Settings');
+  await openTab(page, 'Settings');
 
-  await getButton(phone, 'Add member').click();
+  await tapButton(page, 'Add member');
 
-  await expect(phone.page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
 });
 
-test('signing out and keeping the ledger leaves a guest with it', async ({ phone }) => {
+test('signing out and keeping the ledger leaves a guest with it', async ({ page, phone }) => {
   await startWithPlus(phone);
 
-  await getButton(phone, /^Sign out,/).click();
-  await getButton(phone, 'Keep the ledger on this phone').click();
+  await tapButton(page, /^Sign out,/);
+  await tapButton(page, 'Keep the ledger on this phone');
 
-  await expect(getButton(phone, /^Sign in,/)).toBeVisible();
-  await openTab(phone, 'Today');
-  await expect(getButton(phone, /^Dal, .*2\.5 left/)).toBeVisible();
+  await expect(getButton(page, /^Sign in,/)).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(getButton(page, /^Dal, .*2\.5 left/)).toBeVisible();
 });
 
 test('signing out and removing the ledger returns to Welcome, also after a restart', async ({
+  page,
   phone,
 }) => {
   await startWithPlus(phone);
 
-  await getButton(phone, /^Sign out,/).click();
-  await getButton(phone, 'Remove it from this phone').click();
+  await tapButton(page, /^Sign out,/);
+  await tapButton(page, 'Remove it from this phone');
 
-  await expect(getButton(phone, 'Email me a code')).toBeVisible();
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
   await phone.restart();
-  await expect(getButton(phone, 'Email me a code')).toBeVisible();
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
 });
 
 test('Export shares the account’s archive', async ({ page, phone }) => {
   await startWithPlus(phone);
-  await getButton(phone, /^Export/).click();
+  await tapButton(page, /^Export/);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(phone, /^Account archive/).click(),
+    getButton(page, /^Account archive/).click(),
   ]);
 
   expect(download.suggestedFilename()).toMatch(/\.zip$/);

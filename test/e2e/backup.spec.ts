@@ -1,14 +1,12 @@
 import { addBatch, addMember } from '../ledger/factories';
 import {
   deleteAccount,
-  getButton,
-  getText,
-  openTab,
   signIn,
   signInFromSettings,
   startWithPlus,
   waitForBackup,
 } from './support/account';
+import { getButton, getText, openTab, tapButton } from './support/controls';
 import { cookPot } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getMemberCard } from './support/serving';
@@ -18,22 +16,22 @@ const SERVING_PULL = /\/api\/sync\?entity=serving/;
 /** Starts on Log serving. */
 async function logServing(phone, katoris: string) {
   await phone.page.getByRole('textbox', { name: 'Asha' }).fill(katoris);
-  await getButton(phone, 'Log 1 serving').click();
+  await tapButton(phone.page, 'Log 1 serving');
 }
 
 async function serveDal(phone, katoris: string) {
-  await openTab(phone, 'Today');
-  await getButton(phone, 'Serve Dal').click();
+  await openTab(phone.page, 'Today');
+  await tapButton(phone.page, 'Serve Dal');
   await logServing(phone, katoris);
 }
 
 /** Both phones end on Today, with 2.5 katoris of Dal left. */
 async function startTwoPhones(phone, secondPhone) {
   const email = await startWithPlus(phone);
-  await openTab(phone, 'Today');
+  await openTab(phone.page, 'Today');
   await secondPhone.launch();
   await signIn(secondPhone, email);
-  await expect(getButton(secondPhone, /^Dal, .*2\.5 left/)).toBeVisible();
+  await expect(getButton(secondPhone.page, /^Dal, .*2\.5 left/)).toBeVisible();
 }
 
 /** The backup has Dal, and the second phone signs in with Rajma of its own. */
@@ -51,18 +49,18 @@ test('acceptance 10: a batch and its servings reappear after a reinstall', async
   phone,
 }) => {
   const email = await startWithPlus(phone, addMember);
-  await openTab(phone, 'Today');
+  await openTab(page, 'Today');
   await cookPot(page, { name: 'Dal', yieldCount: 4 });
-  await getButton(phone, 'Log serving').click();
+  await tapButton(page, 'Log serving');
   await logServing(phone, '1.5');
-  await expect(getButton(phone, /^Dal, .*2\.5 left/)).toBeVisible();
+  await expect(getButton(page, /^Dal, .*2\.5 left/)).toBeVisible();
   await waitForBackup(phone);
 
   await phone.reinstall();
   await signIn(phone, email);
 
-  await getButton(phone, /^Dal, .*2\.5 left/).click();
-  await expect(getButton(phone, /Asha.*1\.5 katoris/)).toBeVisible();
+  await tapButton(page, /^Dal, .*2\.5 left/);
+  await expect(getButton(page, /Asha.*1\.5 katoris/)).toBeVisible();
 });
 
 test('a restore shows its progress and resumes after a restart', async ({ page, phone }) => {
@@ -70,7 +68,7 @@ test('a restore shows its progress and resumes after a restart', async ({ page, 
   await phone.reinstall();
   await page.route(SERVING_PULL, route => route.abort());
   await signIn(phone, email);
-  await expect(getText(phone, '1 of 3 entries')).toBeVisible();
+  await expect(getText(page, '1 of 3 entries')).toBeVisible();
 
   await page.unroute(SERVING_PULL);
   await phone.restart();
@@ -83,16 +81,16 @@ test('a serving appears live on a second phone', async ({ phone, secondPhone }) 
 
   await serveDal(phone, '1');
 
-  await expect(getButton(secondPhone, /^Dal, .*1\.5 left/)).toBeVisible();
+  await expect(getButton(secondPhone.page, /^Dal, .*1\.5 left/)).toBeVisible();
   await expect(getMemberCard(secondPhone.page, 'Asha')).toContainText('425 kcal');
 });
 
-test('an offline serving waits, and is backed up on reconnect', async ({ phone }) => {
+test('an offline serving waits, and is backed up on reconnect', async ({ page, phone }) => {
   await startWithPlus(phone);
   await phone.setOffline(true);
   await serveDal(phone, '1');
-  await openTab(phone, 'Settings');
-  await expect(getButton(phone, 'Degchi Plus, Offline · 1 change waiting')).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(getButton(page, 'Degchi Plus, Offline · 1 change waiting')).toBeVisible();
 
   await phone.setOffline(false);
 
@@ -102,23 +100,23 @@ test('an offline serving waits, and is backed up on reconnect', async ({ phone }
 test('combining gives both phones both ledgers', async ({ phone, secondPhone }) => {
   await signInWithOwnLedger(phone, secondPhone);
 
-  await getButton(secondPhone, /^Combine both/).click();
+  await tapButton(secondPhone.page, /^Combine both/);
 
   for (const eachPhone of [secondPhone, phone]) {
-    await openTab(eachPhone, 'Today');
-    await expect(getButton(eachPhone, 'Serve Dal')).toBeVisible();
-    await expect(getButton(eachPhone, 'Serve Rajma')).toBeVisible();
+    await openTab(eachPhone.page, 'Today');
+    await expect(getButton(eachPhone.page, 'Serve Dal')).toBeVisible();
+    await expect(getButton(eachPhone.page, 'Serve Rajma')).toBeVisible();
   }
 });
 
 test('using the backup replaces the phone’s ledger', async ({ phone, secondPhone }) => {
   await signInWithOwnLedger(phone, secondPhone);
 
-  await getButton(secondPhone, /^Use the backup/).click();
-  await getButton(secondPhone, 'Erase and use the backup').click();
+  await tapButton(secondPhone.page, /^Use the backup/);
+  await tapButton(secondPhone.page, 'Erase and use the backup');
 
-  await expect(getButton(secondPhone, 'Serve Dal')).toBeVisible();
-  await expect(getButton(secondPhone, 'Serve Rajma')).toHaveCount(0);
+  await expect(getButton(secondPhone.page, 'Serve Dal')).toBeVisible();
+  await expect(getButton(secondPhone.page, 'Serve Rajma')).toHaveCount(0);
 });
 
 test('a guest who has entered nothing takes the backup unasked', async ({ phone, secondPhone }) => {
@@ -138,7 +136,7 @@ test('deleting the account asks the other phone whether to keep its copy', async
 
   await deleteAccount(phone);
 
-  await expect(getText(secondPhone, 'Your account was deleted')).toBeVisible();
-  await getButton(secondPhone, 'Keep the ledger on this phone').click();
-  await expect(getButton(secondPhone, /^Dal, .*2\.5 left/)).toBeVisible();
+  await expect(getText(secondPhone.page, 'Your account was deleted')).toBeVisible();
+  await tapButton(secondPhone.page, 'Keep the ledger on this phone');
+  await expect(getButton(secondPhone.page, /^Dal, .*2\.5 left/)).toBeVisible();
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { setBatchStatus } from '../../db/batches';
 import { addBatch, addMember } from '../ledger/factories';
-import { cookPot, getButton, getField, openEditor, savePot, typeLines } from './support/editor';
+import { getButton, getField, openTab, tapButton } from './support/controls';
+import { cookPot, openEditor, savePot, typeLines } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const SIX_LINES = [
@@ -38,15 +39,15 @@ test('acceptance 2: 200 g of a manual ingredient in 4 katoris is 680 kcal, 170 e
   await phone.startAsGuest();
   await openEditor(page);
   await getField(page, 'Dish name').fill('Dal');
-  await getButton(page, 'Search ingredients').click();
-  await getButton(page, 'Add manually').click();
+  await tapButton(page, 'Search ingredients');
+  await tapButton(page, 'Add manually');
   const values = { Name: 'Panchmel mix', Calories: '340', Protein: '24', Carbs: '60', Fat: '1.5' };
   for (const [label, value] of Object.entries(values)) {
     await getField(page, label).fill(value);
   }
-  await getButton(page, 'Save ingredient').click();
+  await tapButton(page, 'Save ingredient');
   await getField(page, 'Amount').fill('200');
-  await getButton(page, 'Add to pot').click();
+  await tapButton(page, 'Add to pot');
   await getField(page, 'Amount made').fill('4');
   await savePot(page);
 
@@ -56,15 +57,15 @@ test('acceptance 2: 200 g of a manual ingredient in 4 katoris is 680 kcal, 170 e
 
 test('acceptance 3: 900 ml with a 200 ml katori is 4.5 katoris', async ({ page, phone }) => {
   await phone.startAsGuest();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(page, /^Katori size/).click();
+  await openTab(page, 'Settings');
+  await tapButton(page, /^Katori size/);
   await getField(page, 'Katori size in ml').fill('200');
-  await getButton(page, 'Save size').click();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await tapButton(page, 'Save size');
+  await openTab(page, 'Today');
   await openEditor(page);
   await getField(page, 'Dish name').fill('Dal');
   await typeLines(page, ['200 g toor dal']);
-  await getButton(page, 'Enter in ml').click();
+  await tapButton(page, 'Enter in ml');
   await getField(page, 'Cooked volume').fill('900');
 
   await expect(page.getByText('Makes 4.5 katoris of 200 ml')).toBeVisible();
@@ -80,13 +81,13 @@ test('acceptance 8: offline, search lists local ingredients under a banner and a
   await phone.setOffline(true);
   await openEditor(page);
   await getField(page, 'Dish name').fill('Masoor dal');
-  await getButton(page, 'Search ingredients').click();
+  await tapButton(page, 'Search ingredients');
   await getField(page, 'Ingredient name').fill('lentils');
 
   await expect(page.getByText('You’re offline. Search still works.')).toBeVisible();
-  await getButton(page, /^Masoor dal, .*kcal per 100 g$/).click();
+  await tapButton(page, /^Masoor dal, .*kcal per 100 g$/);
   await getField(page, 'Amount').fill('200');
-  await getButton(page, 'Add to pot').click();
+  await tapButton(page, 'Add to pot');
   await getField(page, 'Amount made').fill('4');
   await savePot(page);
   await expect(getVisibleText(page, '4 katoris left')).toBeVisible();
@@ -115,12 +116,12 @@ test('a pasted six-ingredient dish takes 7 actions', async ({ page, phone }) => 
   const actionCount = await phone.countActions(async () => {
     await openEditor(page);
     await page.keyboard.type('Dal tadka');
-    await getButton(page, 'Paste a list').click();
+    await tapButton(page, 'Paste a list');
     await expect(getField(page, 'Ingredient list')).toBeFocused();
     await page.keyboard.insertText(
       `Ingredients:\n\n${SIX_LINES.map(line => `• ${line}`).join('\n')}`,
     );
-    await getButton(page, 'Add to pot').click();
+    await tapButton(page, 'Add to pot');
     await getField(page, 'Amount made').click();
     await page.keyboard.type('6');
     await savePot(page);
@@ -133,11 +134,11 @@ test('a pasted six-ingredient dish takes 7 actions', async ({ page, phone }) => 
 test('a recent six-ingredient dish takes 3 actions', async ({ page, phone }) => {
   await phone.startWithLedger(addMember);
   await cookPot(page, { name: 'Dal tadka', lines: SIX_LINES });
-  await getButton(page, 'Back').click();
+  await tapButton(page, 'Back');
 
   const actionCount = await phone.countActions(async () => {
     await openEditor(page);
-    await getButton(page, 'Dal tadka, Today').click();
+    await tapButton(page, 'Dal tadka, Today');
     await savePot(page);
   });
 
@@ -160,7 +161,7 @@ test('Kheer is found and cooked again after 300 newer batches', async ({ page, p
   });
   await openEditor(page);
   await getField(page, 'Dish name').fill('khee');
-  await getButton(page, /^Kheer, .*Dec 2025$/).click();
+  await tapButton(page, /^Kheer, .*Dec 2025$/);
   await savePot(page);
 
   await expect(getVisibleText(page, 'Whole pot: 680 kcal')).toBeVisible();

@@ -1,3 +1,4 @@
+import { openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a fresh guest sees the empty message and Cook a pot', async ({
@@ -31,7 +32,7 @@ test('everything entered in Setup is there after a restart', async ({ page, phon
 
   await phone.restart();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByRole('button', { name: 'Asha, 1,800 kcal' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Katori size, 180 ml' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Region, United Kingdom' })).toBeVisible();

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { addBatch, addMember, addServing } from '../ledger/factories';
+import { openSettingsRow, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/settings';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -20,7 +20,7 @@ async function addSixtyDays(store) {
 test.beforeEach(({ phone }) => phone.startWithLedger(addSixtyDays));
 
 test('scrolling the ledger reaches its oldest day', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Ledger' }).click();
+  await openTab(page, 'Ledger');
   await page.mouse.move(200, 400);
 
   await expect(async () => {
@@ -32,7 +32,7 @@ test('scrolling the ledger reaches its oldest day', async ({ page }) => {
 });
 
 test('a bar in Insights opens its day', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await openTab(page, 'Insights');
 
   await page.getByRole('button', { name: 'Tuesday, 5 January: 680 of 1,800 kcal' }).click();
 

@@ -1,5 +1,5 @@
+import { openSettingsRow } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openSettingsRow } from './support/settings';
 
 async function addReminder({ page, phone }) {
   await openSettingsRow(page, 'Reminders');

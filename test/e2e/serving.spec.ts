@@ -1,8 +1,9 @@
 import { logMeal } from '../../db/servings';
 import { addBatch, addMember } from '../ledger/factories';
 import { addDalHousehold } from '../ledger/households';
+import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseBatch, getBatchTile, getMemberCard, openStandaloneFood, tapButton } from './support/serving';
+import { chooseBatch, getBatchTile, getMemberCard, openStandaloneFood } from './support/serving';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -21,13 +22,20 @@ async function addUsualDinner(store) {
   const servedAt = store.getNow() - DAY_MS;
   for (const { counts, ...fields } of DINNER) {
     const batchId = await addBatch(store, { ...fields, cookedAt: servedAt });
-    const portions = counts.map((katoris, index) => ({ batchId, katoris, memberId: memberIds[index] }));
+    const portions = counts.map((katoris, index) => ({
+      batchId,
+      katoris,
+      memberId: memberIds[index],
+    }));
     await logMeal(store, { servedAt, portions });
     await addBatch(store, fields);
   }
 }
 
-test('acceptance 4: serving 1.5 of 4 katoris leaves 2.5 and raises the member’s kcal', async ({ page, phone }) => {
+test('acceptance 4: serving 1.5 of 4 katoris leaves 2.5 and raises the member’s kcal', async ({
+  page,
+  phone,
+}) => {
   await phone.startWithLedger(addDalHousehold);
   await tapButton(page, /^Dal, .*4 left/);
   await tapButton(page, 'Log serving');
@@ -53,7 +61,10 @@ test('acceptance 5: 1 katori is blocked when 0.5 is left', async ({ page, phone 
   await expect(page.getByRole('button', { name: /^Dal, .*0\.5 left/ })).toBeVisible();
 });
 
-test('acceptance 6: the last 0.5 finishes the pot and removes it from the picker', async ({ page, phone }) => {
+test('acceptance 6: the last 0.5 finishes the pot and removes it from the picker', async ({
+  page,
+  phone,
+}) => {
   await phone.startWithLedger(async store => {
     await addDalHousehold(store, { servedKatoris: 3.5 });
     await addBatch(store, { dishName: 'Rajma' });
@@ -113,7 +124,10 @@ test('a double tap saves once, and a second helping saves again', async ({ page,
   await expect(servingRows).toHaveCount(2);
 });
 
-test('a food without a pot is typed once and then repeated from Recent', async ({ page, phone }) => {
+test('a food without a pot is typed once and then repeated from Recent', async ({
+  page,
+  phone,
+}) => {
   await phone.startWithLedger(addDalHousehold);
   await openStandaloneFood(page);
   await page.getByLabel('What did each person have?').fill('1 banana');

@@ -1,8 +1,9 @@
+import { openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.startAsGuest();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Add member' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Ravi');
 });
@@ -10,7 +11,7 @@ test.beforeEach(async ({ page, phone }) => {
 test('pressing Save twice adds one member', async ({ page }) => {
   await page.getByRole('button', { name: 'Save member' }).dblclick();
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await expect(page.getByRole('group', { name: 'Ravi’s day' })).toHaveCount(1);
 });
 

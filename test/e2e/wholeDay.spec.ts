@@ -1,6 +1,7 @@
-import { getButton, getField, savePot } from './support/editor';
+import { getButton, getField, tapButton } from './support/controls';
+import { savePot } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { chooseBatch, openStandaloneFood, tapButton } from './support/serving';
+import { chooseBatch, openStandaloneFood } from './support/serving';
 
 const MAX_ACTION_COUNT = 80;
 

@@ -2,13 +2,11 @@ import {
   addServedDal,
   createEmail,
   enterCode,
-  getButton,
-  getText,
-  openTab,
   readCode,
   requestCode,
   startWithPlus,
 } from '../e2e/support/account';
+import { getButton, getText, openSettingsRow } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
 import { defineScenes } from './defineScenes';
 
@@ -19,21 +17,16 @@ async function openCodeScreen(phone) {
   return readCode(phone, email);
 }
 
-async function openSettingsRow(phone, name) {
-  await openTab(phone, 'Settings');
-  await getButton(phone, name).click();
-}
-
 defineScenes({
-  'sign-in': async ({ phone }) => {
+  'sign-in': async ({ page, phone }) => {
     await phone.startWithLedger(addServedDal);
-    await openSettingsRow(phone, /^Sign in,/);
-    await expect(getButton(phone, 'Email me a code')).toBeVisible();
+    await openSettingsRow(page, 'Sign in,');
+    await expect(getButton(page, 'Email me a code')).toBeVisible();
   },
-  'sign-in-invalid-email': async ({ phone }) => {
+  'sign-in-invalid-email': async ({ page, phone }) => {
     await phone.launch();
     await requestCode(phone, 'asha@gmail');
-    await expect(getText(phone, /look like an email/)).toBeVisible();
+    await expect(getText(page, /look like an email/)).toBeVisible();
   },
   'sign-in-rate-limited': async ({ page, phone }) => {
     await page.route('**/auth/code', route =>
@@ -45,40 +38,40 @@ defineScenes({
     );
     await phone.launch();
     await requestCode(phone, createEmail());
-    await expect(getText(phone, /Wait 12 minutes/)).toBeVisible();
+    await expect(getText(page, /Wait 12 minutes/)).toBeVisible();
   },
-  'sign-in-code': async ({ phone }) => {
+  'sign-in-code': async ({ page, phone }) => {
     await enterCode(phone, (await openCodeScreen(phone)).slice(0, 4));
-    await expect(getText(phone, /Resend in/)).toBeVisible();
+    await expect(getText(page, /Resend in/)).toBeVisible();
   },
   'sign-in-code-expired': async ({ page, phone }) => {
     await page.route('**/auth/verify', route =>
       route.fulfill({ status: 400, json: { code: 'code_expired' } }),
     );
     await enterCode(phone, await openCodeScreen(phone));
-    await expect(getButton(phone, 'Send a new code')).toBeVisible();
+    await expect(getButton(page, 'Send a new code')).toBeVisible();
   },
-  'sign-in-code-unreachable': async ({ phone }) => {
+  'sign-in-code-unreachable': async ({ page, phone }) => {
     const code = await openCodeScreen(phone);
     await phone.setOffline(true);
     await enterCode(phone, code);
-    await expect(getText(phone, /Couldn’t reach Degchi/)).toBeVisible();
+    await expect(getText(page, /Couldn’t reach Degchi/)).toBeVisible();
   },
-  'account-section': async ({ phone }) => {
+  'account-section': async ({ page, phone }) => {
     await startWithPlus(phone);
-    await getButton(phone, 'Terms of use').scrollIntoViewIfNeeded();
-    await expect(getButton(phone, /^Sync now/)).toBeVisible();
+    await getButton(page, 'Terms of use').scrollIntoViewIfNeeded();
+    await expect(getButton(page, /^Sync now/)).toBeVisible();
   },
-  'account-sign-out': async ({ phone }) => {
+  'account-sign-out': async ({ page, phone }) => {
     await startWithPlus(phone);
-    await openSettingsRow(phone, /^Sign out,/);
-    await expect(getText(phone, 'Everything is backed up.')).toBeVisible();
+    await openSettingsRow(page, 'Sign out,');
+    await expect(getText(page, 'Everything is backed up.')).toBeVisible();
   },
-  'account-sign-out-offline': async ({ phone }) => {
+  'account-sign-out-offline': async ({ page, phone }) => {
     await startWithPlus(phone);
     await phone.setOffline(true);
-    await openSettingsRow(phone, /^Sign out,/);
-    await expect(getButton(phone, 'Remove it from this phone')).toBeVisible();
+    await openSettingsRow(page, 'Sign out,');
+    await expect(getButton(page, 'Remove it from this phone')).toBeVisible();
   },
   'account-session-expired': async ({ page, phone }) => {
     await startWithPlus(phone);
@@ -86,7 +79,7 @@ defineScenes({
       route.fulfill({ status: 401, json: { code: 'invalid_token' } }),
     );
     await phone.resumeApp();
-    await expect(getButton(phone, 'Sign in again')).toBeVisible();
+    await expect(getButton(page, 'Sign in again')).toBeVisible();
   },
   'account-deleted-elsewhere': async ({ page, phone }) => {
     const email = await startWithPlus(phone);
@@ -97,35 +90,35 @@ defineScenes({
     await page.request.delete('/api/account', {
       headers: { authorization: `Bearer ${accessToken}` },
     });
-    await expect(getText(phone, 'Your account was deleted')).toBeVisible();
+    await expect(getText(page, 'Your account was deleted')).toBeVisible();
   },
   'account-deletion-interrupted': async ({ page, phone }) => {
     await startWithPlus(phone);
     await page.route('**/api/account', () => {}, { times: 1 });
-    await openSettingsRow(phone, /^Delete account,/);
+    await openSettingsRow(page, 'Delete account,');
     await page.getByRole('textbox').fill('DELETE');
     await Promise.all([
       page.waitForRequest('**/api/account'),
-      getButton(phone, 'Delete my account').click(),
+      getButton(page, 'Delete my account').click(),
     ]);
     await phone.setOffline(true);
     await phone.restart();
-    await expect(getButton(phone, 'Finish deleting')).toBeVisible();
+    await expect(getButton(page, 'Finish deleting')).toBeVisible();
   },
   'account-delete': async ({ page, phone }) => {
     await startWithPlus(phone);
-    await openSettingsRow(phone, /^Delete account,/);
+    await openSettingsRow(page, 'Delete account,');
     await page.getByRole('textbox').fill('DELETE');
-    await expect(getButton(phone, 'Delete my account')).toBeEnabled();
+    await expect(getButton(page, 'Delete my account')).toBeEnabled();
   },
-  'account-delete-guest': async ({ phone }) => {
+  'account-delete-guest': async ({ page, phone }) => {
     await phone.startWithLedger(addServedDal);
-    await openSettingsRow(phone, /^Delete account,/);
-    await expect(getText(phone, /You’re not signed in/)).toBeVisible();
+    await openSettingsRow(page, 'Delete account,');
+    await expect(getText(page, /You’re not signed in/)).toBeVisible();
   },
-  'account-export': async ({ phone }) => {
+  'account-export': async ({ page, phone }) => {
     await startWithPlus(phone);
-    await openSettingsRow(phone, /^Export/);
-    await expect(getButton(phone, /^Account archive/)).toBeVisible();
+    await openSettingsRow(page, 'Export');
+    await expect(getButton(page, /^Account archive/)).toBeVisible();
   },
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { LedgerStore } from '../../db/store';
-import { getButton, getField, openEditor, typeLines } from '../e2e/support/editor';
+import { getButton, getField } from '../e2e/support/controls';
+import { openEditor, typeLines } from '../e2e/support/editor';
 import { expect } from '../e2e/support/fixtures';
 import type { Phone } from '../e2e/support/Phone';
 import { addBatch, addMember, addServing } from '../ledger/factories';

@@ -1,5 +1,5 @@
+import { openSettingsRow } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
-import { openSettingsRow } from '../e2e/support/settings';
 import { defineScenes } from './defineScenes';
 
 defineScenes({

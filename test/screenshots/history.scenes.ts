@@ -4,7 +4,7 @@ import { defineScenes } from './defineScenes';
 
 const LONG_DISH_NAME = 'Hyderabadi bagara baingan with peanut and sesame curry sauce';
 
-async function openTab({ page, phone }, name) {
+async function openSampleTab({ page, phone }, name) {
   await phone.startWithSampleHousehold();
   await page.getByRole('tab', { name }).click();
 }
@@ -22,7 +22,7 @@ async function openTabWithLongNames({ page, phone }, name) {
 
 defineScenes({
   ledger: async fixtures => {
-    await openTab(fixtures, 'Ledger');
+    await openSampleTab(fixtures, 'Ledger');
     await expect(fixtures.page.getByText(/kcal eaten/).first()).toBeVisible();
   },
   'ledger-empty': async ({ page, phone }) => {
@@ -31,19 +31,19 @@ defineScenes({
     await expect(page.getByText('Your ledger starts with a pot')).toBeVisible();
   },
   'ledger-search': async ({ page, phone }) => {
-    await openTab({ page, phone }, 'Ledger');
+    await openSampleTab({ page, phone }, 'Ledger');
     await page.getByRole('button', { name: 'Search' }).click();
     await page.getByLabel('Search by dish').fill('rajma');
     await expect(page.getByRole('button', { name: /^Rajma, Cooked/ }).first()).toBeVisible();
   },
   'ledger-search-empty': async ({ page, phone }) => {
-    await openTab({ page, phone }, 'Ledger');
+    await openSampleTab({ page, phone }, 'Ledger');
     await page.getByRole('button', { name: 'Search' }).click();
     await page.getByLabel('Search by dish').fill('pizza');
     await expect(page.getByText('Nothing found for “pizza”')).toBeVisible();
   },
   'ledger-member-and-date': async ({ page, phone }) => {
-    await openTab({ page, phone }, 'Ledger');
+    await openSampleTab({ page, phone }, 'Ledger');
     await page.getByRole('radio', { name: 'Ravi' }).click();
     await page.getByRole('button', { name: 'Jump to a date' }).click();
     await phone.pickDateTime('2027-01-05');
@@ -54,17 +54,17 @@ defineScenes({
     await expect(fixtures.page.getByText(/kcal eaten/)).toBeVisible();
   },
   'insights-week': async fixtures => {
-    await openTab(fixtures, 'Insights');
+    await openSampleTab(fixtures, 'Insights');
     await expect(fixtures.page.getByText(/daily average/)).toBeVisible();
   },
   'insights-month-protein': async ({ page, phone }) => {
-    await openTab({ page, phone }, 'Insights');
+    await openSampleTab({ page, phone }, 'Insights');
     await page.getByRole('radio', { name: 'Month' }).click();
     await page.getByRole('radio', { name: 'Protein' }).click();
     await expect(page.getByText('January 2027')).toBeVisible();
   },
   'insights-dishes': async ({ page, phone }) => {
-    await openTab({ page, phone }, 'Insights');
+    await openSampleTab({ page, phone }, 'Insights');
     await expect(page.getByText(/came from/)).toBeVisible();
     await page
       .getByText(/Not medical advice/)

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, openEditor } from '../e2e/support/editor';
+import { getButton, getField } from '../e2e/support/controls';
+import { openEditor } from '../e2e/support/editor';
 import { expect } from '../e2e/support/fixtures';
 import { addMember } from '../ledger/factories';
 import { defineScenes } from './defineScenes';

@@ -1,6 +1,6 @@
 import { createReminder } from '../../db/reminders';
+import { openSettingsRow } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
-import { openSettingsRow } from '../e2e/support/settings';
 import { addMember } from '../ledger/factories';
 import { defineScenes } from './defineScenes';
 

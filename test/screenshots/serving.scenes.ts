@@ -1,8 +1,9 @@
 import { logStandaloneMeal } from '../../db/standaloneFoods';
 import { addSampleHousehold } from '../../dev/sampleHousehold/addSampleHousehold';
 import { getLineNutrients } from '../../domain/nutrition';
+import { tapButton } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
-import { chooseBatch, openStandaloneFood, tapButton } from '../e2e/support/serving';
+import { chooseBatch, openStandaloneFood } from '../e2e/support/serving';
 import { addBatch, addMember, buildLine } from '../ledger/factories';
 import { addDalHousehold, addOverServedHousehold } from '../ledger/households';
 import { defineScenes } from './defineScenes';

@@ -1,13 +1,12 @@
 import {
   addServedDal,
-  getButton,
-  getText,
   openPlusCard,
   setPurchaseBehavior,
   setPurchaseState,
   startOnUpgrade,
   startWithPlus,
 } from '../e2e/support/account';
+import { getButton, getText } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
 import { defineScenes } from './defineScenes';
 
@@ -15,8 +14,8 @@ function createPurchaseScene(behavior, expectedText) {
   return async ({ phone }) => {
     await startOnUpgrade(phone);
     await setPurchaseBehavior(phone, behavior);
-    await getButton(phone, 'Get Plus').click();
-    await expect(getText(phone, expectedText)).toBeVisible();
+    await getButton(phone.page, 'Get Plus').click();
+    await expect(getText(phone.page, expectedText)).toBeVisible();
   };
 }
 
@@ -25,7 +24,7 @@ function createGuestScene(preparePhone, expectedText) {
     await phone.startWithLedger(addServedDal);
     await preparePhone(phone);
     await openPlusCard(phone);
-    await expect(getText(phone, expectedText)).toBeVisible();
+    await expect(getText(phone.page, expectedText)).toBeVisible();
   };
 }
 
@@ -45,12 +44,12 @@ defineScenes({
     await phone.page.waitForFunction(() => window.phone.billing.state.unfinishedAccountId);
     await phone.restart();
     await openPlusCard(phone);
-    await expect(getButton(phone, 'Pay now')).toBeVisible();
+    await expect(getButton(phone.page, 'Pay now')).toBeVisible();
   },
   'upgrade-expired': async ({ phone }) => {
     await startWithPlus(phone);
     await setPurchaseState(phone, 'expired');
     await phone.resumeApp();
-    await expect(getButton(phone, 'Renew Plus')).toBeVisible();
+    await expect(getButton(phone.page, 'Renew Plus')).toBeVisible();
   },
 });

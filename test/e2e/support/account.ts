@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import type { SeedLedger } from '../../../dev/appSnapshot';
 import type { FakePurchaseState, PurchaseBehavior } from '../../../dev/FakeBilling';
 import { addBatch, addMember, addServing } from '../../ledger/factories';
+import { getButton, openTab, tapButton } from './controls';
 import type { Phone } from './Phone';
 
 /** Asha has eaten 1.5 of the 4 katoris of Dal. */
@@ -17,22 +18,9 @@ export function createEmail(): string {
   return `asha.${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export function getButton({ page }: Phone, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens under the top one stay in the page, so text is matched only where it is visible. */
-export function getText({ page }: Phone, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
-export async function openTab({ page }: Phone, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
 export async function requestCode(phone: Phone, email: string) {
   await phone.page.getByRole('textbox', { name: 'Your email' }).fill(email);
-  await getButton(phone, 'Email me a code').click();
+  await tapButton(phone.page, 'Email me a code');
 }
 
 /** Reads the latest code that the server's SMTP catcher has received for `email`. */
@@ -55,14 +43,14 @@ export async function signIn(phone: Phone, email: string) {
 }
 
 export async function signInFromSettings(phone: Phone, email: string) {
-  await openTab(phone, 'Settings');
-  await getButton(phone, /^Sign in,/).click();
+  await openTab(phone.page, 'Settings');
+  await tapButton(phone.page, /^Sign in,/);
   await signIn(phone, email);
 }
 
 export async function openPlusCard(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await getButton(phone, /^Degchi Plus,/).click();
+  await openTab(phone.page, 'Settings');
+  await tapButton(phone.page, /^Degchi Plus,/);
 }
 
 export async function setPurchaseBehavior({ page }: Phone, behavior: PurchaseBehavior) {
@@ -74,8 +62,8 @@ export async function setPurchaseState({ page }: Phone, state: FakePurchaseState
 }
 
 export async function waitForBackup(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await expect(getButton(phone, /^Degchi Plus, Backed up/)).toBeVisible();
+  await openTab(phone.page, 'Settings');
+  await expect(getButton(phone.page, /^Degchi Plus, Backed up/)).toBeVisible();
 }
 
 /** Ends on Upgrade, signed in to a new free account. Returns its email. */
@@ -83,25 +71,25 @@ export async function startOnUpgrade(phone: Phone, seedLedger = addServedDal): P
   const email = createEmail();
   await phone.startWithLedger(seedLedger);
   await openPlusCard(phone);
-  await getButton(phone, 'Sign in to get Plus').click();
+  await tapButton(phone.page, 'Sign in to get Plus');
   await signIn(phone, email);
-  await expect(getButton(phone, 'Get Plus')).toBeVisible();
+  await expect(getButton(phone.page, 'Get Plus')).toBeVisible();
   return email;
 }
 
 /** Ends on Settings, with the ledger backed up to a new Plus account. Returns its email. */
 export async function startWithPlus(phone: Phone, seedLedger = addServedDal): Promise<string> {
   const email = await startOnUpgrade(phone, seedLedger);
-  await getButton(phone, 'Get Plus').click();
-  await getButton(phone, 'Done').click();
+  await tapButton(phone.page, 'Get Plus');
+  await tapButton(phone.page, 'Done');
   await waitForBackup(phone);
   return email;
 }
 
 export async function deleteAccount(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await getButton(phone, /^Delete account,/).click();
+  await openTab(phone.page, 'Settings');
+  await tapButton(phone.page, /^Delete account,/);
   await phone.page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
-  await getButton(phone, 'Delete my account').click();
-  await expect(getButton(phone, 'Email me a code')).toBeVisible();
+  await tapButton(phone.page, 'Delete my account');
+  await expect(getButton(phone.page, 'Email me a code')).toBeVisible();
 }

@@ -1,16 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getField, tapButton } from './controls';
 
 /** Starts on Today. */
 export async function openEditor(page: Page) {
-  await getButton(page, 'Cook a pot').click();
+  await tapButton(page, 'Cook a pot');
   await expect(getField(page, 'Add an ingredient')).toBeVisible();
 }
 
@@ -24,7 +17,7 @@ export async function typeLines(page: Page, lines: string[]) {
 }
 
 export async function savePot(page: Page) {
-  await getButton(page, 'Save pot').click();
+  await tapButton(page, 'Save pot');
   await expect(page.getByText(/^Whole pot:/).filter({ visible: true })).toBeVisible();
 }
 

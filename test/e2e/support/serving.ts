@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './editor';
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
-}
+import { tapButton } from './controls';
 
 export function getBatchTile(page: Page, dishName: string) {
   return page.getByRole('radio', { name: new RegExp(`^${dishName},`) });

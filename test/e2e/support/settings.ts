@@ -1,6 +1,0 @@
-import type { Page } from '@playwright/test';
-
-export async function openSettingsRow(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
-}
