@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Typography } from './Typography';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface FieldErrorProps {
   message?: string | null;
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }

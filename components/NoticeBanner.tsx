@@ -7,6 +7,7 @@ import { Icon, type IconGlyph } from './Icon';
 import { LinkButton } from './LinkButton';
 import { type Tone, TONES } from './tones';
 import { Typography } from './Typography';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface NoticeBannerProps {
   message: string;
@@ -22,6 +23,7 @@ export function NoticeBanner({
   action,
 }: NoticeBannerProps): ReactElement {
   const { surfaceClass, color } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? message : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

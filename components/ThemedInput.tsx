@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ComponentRef, type ReactElement, type Ref, useContext } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../theme/colors';
 import { inputTextStyles } from '../theme/typography';
@@ -35,6 +35,8 @@ export function ThemedInput({
       aria-label={label}
       placeholderTextColor={palette['foreground-muted']}
       cursorColor={palette.primary}
+      // iOS takes the caret's colour from this. Android would hide the selected text behind it.
+      selectionColor={Platform.select({ ios: palette.primary })}
       className={clsx(
         'min-h-touch px-0',
         isMuted ? 'text-foreground-muted' : 'text-foreground',
