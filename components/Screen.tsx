@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset, useTabBarClearance } from '../theme/layout';
 import { FormScrollView } from './FormScrollView';
+import { useKeyboardPadding } from './useKeyboard';
 
 interface ScreenProps {
   /** Stays above the scrolling content, usually a `TitleBar`. */
@@ -30,32 +31,25 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingTop = isUnderStatusBar ? 0 : insets.top;
+  const paddingBottom = useKeyboardPadding();
   const tabBarClearance = useTabBarClearance();
   const edgeClearance = useBottomInset() + FOOTER_GAP;
   const paddingWithoutFooter = hasTabBar ? tabBarClearance : edgeClearance;
 
   return (
-    // Edge-to-edge Android does not resize the window, so both platforms pad. The offset lets the
-    // keyboard cover the bottom inset, which the content has already left empty.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <View
       className="flex-1 bg-background"
+      style={{ paddingTop, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View
-        className="flex-1"
-        style={{ paddingTop, paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        {header}
-        {isScrollable ? (
-          <FormScrollView paddingBottom={footer ? FOOTER_GAP : paddingWithoutFooter}>
-            {children}
-          </FormScrollView>
-        ) : (
-          <View className="flex-1">{children}</View>
-        )}
-        {footer}
-      </View>
-    </KeyboardAvoidingView>
+      {header}
+      {isScrollable ? (
+        <FormScrollView paddingBottom={footer ? FOOTER_GAP : paddingWithoutFooter}>
+          {children}
+        </FormScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer}
+    </View>
   );
 }

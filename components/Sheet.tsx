@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { useRegisterOpenSheet } from './openSheets';
 import { Typography } from './Typography';
+import { useKeyboardPadding } from './useKeyboard';
 
 const SLIDE_DISTANCE = 80;
 const TOP_GAP = 24;
@@ -42,7 +43,7 @@ function OpenSheet({
 }: SheetProps): ReactElement {
   useRegisterOpenSheet();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomInset();
+  const paddingBottom = useBottomInset() + useKeyboardPadding();
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
@@ -62,11 +63,7 @@ function OpenSheet({
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim/60" onPress={onClose} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.layer, { paddingTop: insets.top + TOP_GAP }]}
-      >
+      <View style={[styles.layer, { paddingTop: insets.top + TOP_GAP }]}>
         <Animated.View style={[isScrollable ? styles.fitContent : styles.fullHeight, panelStyle]}>
           <View
             className="shrink grow rounded-t-sheet bg-background"
@@ -87,7 +84,7 @@ function OpenSheet({
             {footer && <View className="gap-2.5 px-page pt-2">{footer}</View>}
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

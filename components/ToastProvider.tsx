@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { elevation } from '../theme/elevation';
@@ -18,8 +19,10 @@ import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import type { ToastOptions } from './toast';
 import { Typography } from './Typography';
+import { useKeyboardPadding } from './useKeyboard';
 
 const FOOTER_GAP = 8;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const FooterHeightContext = createContext<number | null>(null);
 const SetFooterHeightContext = createContext<((height: number | null) => void) | null>(null);
@@ -40,7 +43,8 @@ type ToastMessageProps = ToastConfigParams<Pick<ToastOptions, 'action'> | undefi
 function ToastMessage({ type, text1, props, isVisible, hide }: ToastMessageProps): ReactNode {
   const footerHeight = useContext(FooterHeightContext);
   const tabBarClearance = useTabBarClearance();
-  const marginBottom = footerHeight === null ? tabBarClearance : footerHeight + FOOTER_GAP;
+  const barClearance = footerHeight === null ? tabBarClearance : footerHeight + FOOTER_GAP;
+  const marginBottom = barClearance + useKeyboardPadding();
   const action = props?.action;
 
   // The library only moves a hidden toast off screen, where a screen reader would still find it.
@@ -78,11 +82,19 @@ const toastConfig: ToastConfig = {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [footerHeight, setFooterHeight] = useState<number | null>(null);
+  const isMotionReduced = useReducedMotion();
   return (
     <>
       <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
       <FooterHeightContext value={footerHeight}>
-        <Toast config={toastConfig} position="bottom" bottomOffset={0} keyboardOffset={0} />
+        <Toast
+          config={toastConfig}
+          position="bottom"
+          bottomOffset={0}
+          // The library avoids the keyboard only on iOS, so `ToastMessage` does it on both platforms.
+          avoidKeyboard={false}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        />
       </FooterHeightContext>
     </>
   );

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Keyboard } from 'react-native';
 
 import { listOpenBatches } from '../../db/batchQueries';
 import { listIngredients } from '../../db/ingredients';
 import { getDayKey } from '../../domain/days';
+import { showKeyboard } from '../../test/device';
 import {
   enterDal,
   fillFields,
@@ -207,14 +207,10 @@ describe('draft', () => {
 });
 
 test('the footer drops the macros while the keyboard is open', async () => {
-  jest
-    .spyOn(Dimensions, 'get')
-    .mockReturnValue({ width: 390, height: 844, scale: 2, fontScale: 1 });
   await enterDal();
   expect(screen.getByText('Protein')).toBeOnTheScreen();
 
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
-  await fillFields({ 'Add an ingredient': '1' });
+  await showKeyboard();
 
   expect(screen.queryByText('Protein')).toBeNull();
   expect(screen.getByText('170 kcal')).toBeOnTheScreen();

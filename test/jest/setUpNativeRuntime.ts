@@ -7,6 +7,8 @@ import { AppState } from 'react-native';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { setUpTests } from 'react-native-reanimated';
 
+import { hideKeyboard, setFontScale } from '../device';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -27,7 +29,9 @@ timeoutManager.setTimeoutProvider({
 // The dropdown opens only after its anchor has been measured.
 MockNativeMethods.measureInWindow.mockImplementation(callback => callback(20, 100, 350, 50));
 
-beforeEach(() => {
+beforeEach(async () => {
+  setFontScale(1);
+  await hideKeyboard();
   AppState.currentState = 'active';
   // Queries resolve on real timers and real SQLite, so updates arrive outside act(), as on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
