@@ -41,7 +41,9 @@ export class SimulatedPhone {
   }
 
   private constructor(apiUrl: string, store: LedgerStore, tokenStore: TokenStore) {
-    const reportError = (error: unknown): void => void this.errors.push(error);
+    const reportError = (error: unknown): void => {
+      this.errors.push(error);
+    };
     const httpClient = createAuthorizedClient({
       apiUrl,
       tokenStore,

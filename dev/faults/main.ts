@@ -1,6 +1,7 @@
 /** Syncs many households while an API worker is killed and PostgreSQL crashes. See docs/sync.md. */
 import assert from 'node:assert/strict';
 import { setMaxListeners } from 'node:events';
+import { setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { groupBy, sumBy } from '../../domain/collections';
