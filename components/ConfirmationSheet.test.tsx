@@ -1,15 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../test/renderComponent';
+import { pressButton } from '../test/screenActions';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
 async function renderSheet(props = {}) {
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   const text = { title: 'Delete Dal?', message: 'Its servings go too.', confirmLabel: 'Delete' };
-  const { user } = await renderComponent(
-    <ConfirmationSheet isOpen {...text} {...handlers} {...props} />,
-  );
-  return { user, ...handlers };
+  await renderComponent(<ConfirmationSheet isOpen {...text} {...handlers} {...props} />);
+  return handlers;
 }
 
 test('Android’s back button closes the sheet without confirming', async () => {
@@ -22,9 +21,9 @@ test('Android’s back button closes the sheet without confirming', async () => 
 });
 
 test('a pending confirmation ignores presses', async () => {
-  const { user, onConfirm } = await renderSheet({ isPending: true });
+  const { onConfirm } = await renderSheet({ isPending: true });
 
-  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(onConfirm).not.toHaveBeenCalled();
 });

@@ -1,17 +1,14 @@
-import { screen } from '@testing-library/react-native';
-
 import { pickDateTime } from '../test/fakes/FakeDateTimePicker';
 import { renderComponent } from '../test/renderComponent';
+import { pressButton } from '../test/screenActions';
 import { DateTimeRow } from './DateTimeRow';
 
 async function pickInRow(rowName: string, picked: Date) {
   const onChange = jest.fn();
   const value = new Date(2027, 0, 9, 20, 30).getTime();
-  const { user } = await renderComponent(
-    <DateTimeRow label="When" value={value} onChange={onChange} />,
-  );
-  await user.press(screen.getByRole('button', { name: 'When, Yesterday, 8:30 pm' }));
-  await user.press(screen.getByRole('button', { name: rowName }));
+  await renderComponent(<DateTimeRow label="When" value={value} onChange={onChange} />);
+  await pressButton('When, Yesterday, 8:30 pm');
+  await pressButton(rowName);
   await pickDateTime(picked);
   return new Date(onChange.mock.lastCall[0]);
 }

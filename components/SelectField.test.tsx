@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../test/renderComponent';
+import { pressButton, pressRadio } from '../test/screenActions';
 import { SelectField } from './SelectField';
 
 const OPTIONS = [
@@ -9,11 +10,10 @@ const OPTIONS = [
 ];
 
 async function openList(onChange = jest.fn()) {
-  const { user } = await renderComponent(
+  await renderComponent(
     <SelectField label="Unit" options={OPTIONS} value="katori" onChange={onChange} />,
   );
-  await user.press(screen.getByRole('button', { name: 'Unit, Katoris' }));
-  return user;
+  await pressButton('Unit, Katoris');
 }
 
 test('the list marks the current value', async () => {
@@ -24,9 +24,9 @@ test('the list marks the current value', async () => {
 
 test('choosing an option reports it once and closes the list', async () => {
   const onChange = jest.fn();
-  const user = await openList(onChange);
+  await openList(onChange);
 
-  await user.press(await screen.findByRole('radio', { name: 'Pieces' }));
+  await pressRadio('Pieces');
 
   expect(onChange.mock.calls).toEqual([['piece']]);
   expect(screen.queryByRole('radio')).toBeNull();

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { renderComponent } from '../test/renderComponent';
+import { pressButton } from '../test/screenActions';
 import { Button } from './Button';
 import { Stepper } from './Stepper';
 
@@ -21,10 +22,8 @@ function StepperForm({ initialValue, onChange }) {
 
 async function renderStepper(initialValue: number) {
   const onChange = jest.fn();
-  const { user } = await renderComponent(
-    <StepperForm initialValue={initialValue} onChange={onChange} />,
-  );
-  return { user, onChange, input: screen.getByLabelText('Katoris') };
+  await renderComponent(<StepperForm initialValue={initialValue} onChange={onChange} />);
+  return { onChange, input: screen.getByLabelText('Katoris') };
 }
 
 test.each([
@@ -33,9 +32,9 @@ test.each([
   ['Decrease', 1.2, 1],
   ['Decrease', 99, 5],
 ])('%s from %d gives %d', async (direction, initialValue, expectedValue) => {
-  const { user, onChange } = await renderStepper(initialValue);
+  const { onChange } = await renderStepper(initialValue);
 
-  await user.press(screen.getByRole('button', { name: `${direction} Katoris` }));
+  await pressButton(`${direction} Katoris`);
 
   expect(onChange).toHaveBeenLastCalledWith(expectedValue);
 });
@@ -60,10 +59,10 @@ test.each([
 });
 
 test.each(['3', ''])('a value set from outside replaces the typed text "%s"', async text => {
-  const { user, input } = await renderStepper(1);
+  const { input } = await renderStepper(1);
   await fireEvent.changeText(input, text);
 
-  await user.press(screen.getByRole('button', { name: 'Clear' }));
+  await pressButton('Clear');
 
   expect(input).toHaveDisplayValue('0');
 });

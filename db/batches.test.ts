@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { hasOutdatedServings } from '../domain/portions';
 import {
   addBatch,
@@ -12,8 +14,6 @@ import { findBatch, listOpenBatches } from './batchQueries';
 import { createIngredient, deleteIngredient, updateIngredient } from './ingredients';
 import { listBatchServings } from './servingQueries';
 import { updateSettings } from './settings';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let store;
 let batchId;
@@ -38,7 +38,7 @@ test('a new batch stores its totals and its whole yield as remaining', async () 
 
 test.each([
   ['without lines', { lines: [] }, 'noLines'],
-  ['cooked tomorrow', { cookedAt: TEST_NOW + DAY_MS }, 'futureDate'],
+  ['cooked tomorrow', { cookedAt: TEST_NOW + millisecondsInDay }, 'futureDate'],
 ])('a batch %s is refused', async (_description, overrides, code) => {
   await expect(addBatch(store, overrides)).rejects.toMatchObject({ violation: { code } });
 });

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { addBatch } from '../test/ledger/factories';
 import { createTestStore, TEST_NOW } from '../test/ledger/testStore';
 import { deleteBatch, updateBatch } from './batches';
@@ -6,8 +8,6 @@ import { listLatestBatches } from './dishes';
 import { eraseLedger } from './eraseLedger';
 import { dishes } from './schema';
 
-const HOUR_MS = 3_600_000;
-
 let store;
 
 beforeEach(async () => {
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function addDish(dishName: string, ageInHours = 0) {
-  return addBatch(store, { dishName, cookedAt: TEST_NOW - ageInHours * HOUR_MS });
+  return addBatch(store, { dishName, cookedAt: TEST_NOW - ageInHours * millisecondsInHour });
 }
 
 async function listNames(typedName = '') {

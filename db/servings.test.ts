@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { createFormats } from '../domain/formats';
 import { describeWriteError } from '../services/errorMessages';
 import { addBatch, addServing, buildBatchFields, buildLine } from '../test/ledger/factories';
@@ -6,8 +8,6 @@ import { setBatchStatus, updateBatch } from './batches';
 import { findBatch, listOpenBatches } from './batchQueries';
 import { findServing, listBatchServings } from './servingQueries';
 import { deleteServings, logMeal, restoreServing, updateServing } from './servings';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 let store;
 let batchId;
@@ -73,8 +73,8 @@ test('a closed batch cannot be served', async () => {
 });
 
 test.each([
-  ['before the batch was cooked', -HOUR_MS, 'servedBeforeCooked'],
-  ['after today', 24 * HOUR_MS, 'futureDate'],
+  ['before the batch was cooked', -millisecondsInHour, 'servedBeforeCooked'],
+  ['after today', 24 * millisecondsInHour, 'futureDate'],
 ])('a time %s is refused', async (_description, offsetMs, code) => {
   const serving = addServing(store, batchId, { servedAt: TEST_NOW + offsetMs });
 
@@ -82,7 +82,7 @@ test.each([
 });
 
 test('the cooked time moves to an earlier serving on request', async () => {
-  const servedAt = TEST_NOW - HOUR_MS;
+  const servedAt = TEST_NOW - millisecondsInHour;
 
   await logMeal(store, { servedAt, portions: [buildPortion(1)], shouldMoveCookedAt: true });
 

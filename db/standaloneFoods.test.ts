@@ -1,14 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { getDayRange } from '../domain/days';
 import { getLineNutrients } from '../domain/nutrition';
 import { addMember, buildLine } from '../test/ledger/factories';
 import { getQueryPlan } from '../test/ledger/getQueryPlan';
 import { createTestStore, TEST_NOW } from '../test/ledger/testStore';
-import { getDayRange } from '../domain/days';
 import { findBatch, listCookedBatches, listOpenBatches } from './batchQueries';
 import { findServing } from './servingQueries';
 import { deleteServings, restoreServing, updateServing } from './servings';
 import { listRecentFoods, logStandaloneMeal, replaceStandaloneFood } from './standaloneFoods';
-
-const HOUR_MS = 60 * 60_000;
 
 const bananaLine = buildLine({
   name: 'Banana',
@@ -74,9 +74,9 @@ test('raising the count grows the batch', async () => {
 test('an earlier time needs no confirmation', async () => {
   const [servingId] = await logFood(banana);
 
-  await editServing(servingId, { servedAt: TEST_NOW - HOUR_MS });
+  await editServing(servingId, { servedAt: TEST_NOW - millisecondsInHour });
 
-  expect((await getServingBatch(servingId)).cookedAt).toBe(TEST_NOW - HOUR_MS);
+  expect((await getServingBatch(servingId)).cookedAt).toBe(TEST_NOW - millisecondsInHour);
 });
 
 test('an amount past the line limit is refused', async () => {
@@ -122,8 +122,8 @@ test('replacing the food of one serving leaves the other serving alone', async (
 
 describe('listRecentFoods', () => {
   test('lists each food once, newest first', async () => {
-    await logFood(banana, [memberId], TEST_NOW - 2 * HOUR_MS);
-    await logFood(thali, [memberId], TEST_NOW - HOUR_MS);
+    await logFood(banana, [memberId], TEST_NOW - 2 * millisecondsInHour);
+    await logFood(thali, [memberId], TEST_NOW - millisecondsInHour);
     await logFood(banana);
 
     expect(await listRecentNames()).toEqual(['Banana', 'Thali']);

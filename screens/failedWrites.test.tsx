@@ -1,13 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readLedgerSnapshot } from '../db/ledgerSnapshot';
 import { resetSyncStates } from '../db/syncState';
-import { fillFields, pressButton, renderKitchen, typeLines } from '../test/editor/editorActions';
+import { renderKitchen, typeLines } from '../test/editor/editorActions';
 import { addBatch } from '../test/ledger/factories';
+import { fillFields, findButton, openTab, pressButton } from '../test/screenActions';
 import { fillDatabase } from '../test/storage/fillDatabase';
 
 async function openSettingsRow(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton(name);
 }
 
@@ -115,5 +116,5 @@ test('the katori size sheet shows a failure of the key-value store, and saves on
   endFailure();
   await pressButton('Save size');
 
-  expect(await screen.findByRole('button', { name: 'Katori size, 180 ml' })).toBeOnTheScreen();
+  expect(await findButton('Katori size, 180 ml')).toBeOnTheScreen();
 });

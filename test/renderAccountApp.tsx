@@ -4,6 +4,7 @@ import { FakeBilling } from '../dev/FakeBilling';
 import { buildEntitlement, FakeApi, TEST_CODE, TEST_EMAIL } from './fakes/FakeApi';
 import { addMember } from './ledger/factories';
 import { renderApp } from './renderApp';
+import { findButton, openTab, pressButton } from './screenActions';
 
 /** Starts the app as a guest, with a fake API and fake billing. */
 export async function renderGuestApp(seedLedger = addMember) {
@@ -11,12 +12,6 @@ export async function renderGuestApp(seedLedger = addMember) {
   const billing = new FakeBilling('https://api.invalid');
   const app = await renderApp({ seedLedger, services: { billing } });
 
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
-  async function openSettings() {
-    await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
-  }
   async function requestCode(email = TEST_EMAIL) {
     await app.user.paste(await screen.findByLabelText('Your email'), email);
     await pressButton('Email me a code');
@@ -25,7 +20,7 @@ export async function renderGuestApp(seedLedger = addMember) {
     await app.user.paste(await screen.findByLabelText('6-digit code'), code);
   }
   async function signInFromSettings() {
-    await openSettings();
+    await openTab('Settings');
     await pressButton(/^Sign in,/);
     await requestCode();
     await enterCode();
@@ -34,8 +29,7 @@ export async function renderGuestApp(seedLedger = addMember) {
     ...app,
     api,
     billing,
-    pressButton,
-    openSettings,
+
     requestCode,
     enterCode,
     signInFromSettings,
@@ -48,6 +42,6 @@ export async function renderSignedInApp(entitlementStatus, seedLedger = addMembe
   app.api.entitlement = buildEntitlement(entitlementStatus);
   await app.signInFromSettings();
   const name = entitlementStatus === 'active' ? /^Degchi Plus, Backed up/ : /^Sign out,/;
-  await screen.findByRole('button', { name });
+  await findButton(name);
   return app;
 }

@@ -4,11 +4,12 @@ import { listMembers } from '../../db/members';
 import { failWith, refuseWith, TEST_EMAIL } from '../../test/fakes/FakeApi';
 import { renderGuestApp, renderSignedInApp } from '../../test/renderAccountApp';
 import { setAppState } from '../../test/renderApp';
+import { findButton, openTab, pressButton } from '../../test/screenActions';
 
-const findWelcome = () => screen.findByRole('button', { name: 'Email me a code' });
-const findGuestRow = () => screen.findByRole('button', { name: /^Sign in,/ });
+const findWelcome = () => findButton('Email me a code');
+const findGuestRow = () => findButton(/^Sign in,/);
 
-async function typeConfirmation({ user, pressButton }, text) {
+async function typeConfirmation({ user }, text) {
   await pressButton(/^Delete account,/);
   await user.paste(await screen.findByLabelText('Type DELETE to confirm'), text);
 }
@@ -20,7 +21,7 @@ async function refuseSession(api, code) {
 
 describe('sign-out', () => {
   test('warns a free account that its ledger has no backup', async () => {
-    const { pressButton } = await renderSignedInApp('none');
+    await renderSignedInApp('none');
 
     await pressButton(/^Sign out,/);
 
@@ -28,7 +29,7 @@ describe('sign-out', () => {
   });
 
   test('counts the changes that are still waiting', async () => {
-    const { services, pressButton } = await renderSignedInApp('active');
+    const { services } = await renderSignedInApp('active');
     await act(() => services.connectivity.setOnline(false));
     await pressButton(/^Katori size/);
     await pressButton(/^Increase/);
@@ -54,7 +55,7 @@ describe('Delete account', () => {
   });
 
   test('says that Plus is neither refunded nor cancelled', async () => {
-    const { pressButton } = await renderSignedInApp('active');
+    await renderSignedInApp('active');
 
     await pressButton(/^Delete account,/);
 
@@ -64,10 +65,10 @@ describe('Delete account', () => {
   test('erases a guest’s phone offline and returns to Welcome', async () => {
     const app = await renderGuestApp();
     await act(() => app.services.connectivity.setOnline(false));
-    await app.openSettings();
+    await openTab('Settings');
     await typeConfirmation(app, 'DELETE');
 
-    await app.pressButton('Erase this phone’s ledger');
+    await pressButton('Erase this phone’s ledger');
 
     await findWelcome();
     expect(await listMembers(app.store.database)).toEqual([]);
@@ -88,7 +89,7 @@ describe('Delete account', () => {
     app.api.routes['/account'] = failWith();
     await typeConfirmation(app, 'DELETE');
 
-    await app.pressButton('Delete my account');
+    await pressButton('Delete my account');
 
     expect(await screen.findByText(/Couldn’t reach Degchi/)).toBeOnTheScreen();
     expect(await listMembers(app.store.database)).toHaveLength(1);
@@ -97,7 +98,7 @@ describe('Delete account', () => {
 
 describe('an account deleted elsewhere', () => {
   test('can keep the ledger as a guest', async () => {
-    const { api, store, pressButton } = await renderSignedInApp('none');
+    const { api, store } = await renderSignedInApp('none');
     await refuseSession(api, 'account_deleted');
 
     await pressButton('Keep the ledger on this phone');
@@ -107,7 +108,7 @@ describe('an account deleted elsewhere', () => {
   });
 
   test('can remove the ledger', async () => {
-    const { api, store, pressButton } = await renderSignedInApp('none');
+    const { api, store } = await renderSignedInApp('none');
     await refuseSession(api, 'account_deleted');
 
     await pressButton('Remove it from this phone');
@@ -118,7 +119,7 @@ describe('an account deleted elsewhere', () => {
 });
 
 test('an expired session offers to sign in again with the same email', async () => {
-  const { api, pressButton } = await renderSignedInApp('none');
+  const { api } = await renderSignedInApp('none');
   await refuseSession(api, 'invalid_token');
 
   await pressButton('Sign in again');

@@ -4,6 +4,7 @@ import { AxiosError } from 'axios';
 import { setClock } from '../../test/clock';
 import { failWith, refuseWith, TEST_EMAIL } from '../../test/fakes/FakeApi';
 import { renderGuestApp } from '../../test/renderAccountApp';
+import { findButton, pressButton } from '../../test/screenActions';
 
 const renderWelcome = () => renderGuestApp(async () => {});
 
@@ -96,7 +97,7 @@ describe('the code screen', () => {
   test.each(['code_expired', 'code_attempts_exhausted'])(
     '%s offers a new code at once',
     async code => {
-      const { api, enterCode, pressButton } = await renderCodeScreen();
+      const { api, enterCode } = await renderCodeScreen();
       api.routes['/auth/verify'] = refuseWith(400, code);
       await enterCode();
 
@@ -110,7 +111,7 @@ describe('the code screen', () => {
   test.each(REQUEST_FAILURES)(
     'when %s, keeps the code for a retry',
     async (_state, route, text) => {
-      const { api, enterCode, pressButton } = await renderCodeScreen();
+      const { api, enterCode } = await renderCodeScreen();
       const workingRoute = api.routes['/auth/verify'];
       api.routes['/auth/verify'] = route;
       await enterCode();
@@ -129,11 +130,11 @@ describe('the code screen', () => {
 
     setClock(Date.now() + 30_000);
 
-    expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+    expect(await findButton('Send a new code')).toBeOnTheScreen();
   });
 
   test('lets the user continue as a guest', async () => {
-    const { pressButton } = await renderCodeScreen();
+    await renderCodeScreen();
 
     await pressButton('Continue as guest');
 
@@ -146,6 +147,6 @@ test('a guest who signs in from Settings comes back to it with the ledger', asyn
 
   await signInFromSettings();
 
-  expect(await screen.findByRole('button', { name: `Sign out, ${TEST_EMAIL}` })).toBeOnTheScreen();
+  expect(await findButton(`Sign out, ${TEST_EMAIL}`)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Asha, No targets/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { listMembers } from '../../db/members';
 import { createFormats } from '../../domain/formats';
@@ -6,16 +7,22 @@ import { INITIAL_SYNC_STATUS } from '../../services/sync/syncStatus';
 import { buildEntitlement, failWith } from '../../test/fakes/FakeApi';
 import { TEST_NOW } from '../../test/ledger/testStore';
 import { renderGuestApp, renderSignedInApp } from '../../test/renderAccountApp';
+import { findButton, openTab, pressButton } from '../../test/screenActions';
 import { describeBackup } from './describeBackup';
 
-const MINUTE_MS = 60_000;
-const findCard = summary => screen.findByRole('button', { name: `Degchi Plus, ${summary}` });
+const findCard = summary => findButton(`Degchi Plus, ${summary}`);
 
 test.each([
   [{ phase: 'backedUp', lastSyncedAt: TEST_NOW }, 'Backed up just now'],
-  [{ phase: 'backedUp', lastSyncedAt: TEST_NOW - MINUTE_MS }, 'Backed up 1 minute ago'],
-  [{ phase: 'backedUp', lastSyncedAt: TEST_NOW - 120 * MINUTE_MS }, 'Backed up at 11:42 am'],
-  [{ phase: 'backedUp', lastSyncedAt: TEST_NOW - 1440 * MINUTE_MS }, 'Backed up on 9 Jan'],
+  [{ phase: 'backedUp', lastSyncedAt: TEST_NOW - millisecondsInMinute }, 'Backed up 1 minute ago'],
+  [
+    { phase: 'backedUp', lastSyncedAt: TEST_NOW - 120 * millisecondsInMinute },
+    'Backed up at 11:42 am',
+  ],
+  [
+    { phase: 'backedUp', lastSyncedAt: TEST_NOW - 1440 * millisecondsInMinute },
+    'Backed up on 9 Jan',
+  ],
   [{ phase: 'backedUp', rejectedCount: 2 }, '2 changes not backed up'],
   [{ phase: 'syncing' }, 'Syncing…'],
   [{ phase: 'offline' }, 'Offline'],
@@ -29,7 +36,7 @@ test.each([
 });
 
 test('Sync now recovers from a failed sync', async () => {
-  const { api, pressButton } = await renderSignedInApp('active');
+  const { api } = await renderSignedInApp('active');
   const workingRoute = api.routes['/sync/state'];
   api.routes['/sync/state'] = failWith();
   await pressButton(/^Sync now/);
@@ -42,11 +49,11 @@ test('Sync now recovers from a failed sync', async () => {
 });
 
 test('the ingredient search shows a banner while sync is failing', async () => {
-  const { api, user, pressButton } = await renderSignedInApp('active');
+  const { api } = await renderSignedInApp('active');
   api.routes['/sync/state'] = failWith();
   await pressButton(/^Sync now/);
 
-  await user.press(screen.getByRole('tab', { name: 'Today' }));
+  await openTab('Today');
   await pressButton('Cook a pot');
   await pressButton(/^Search/);
 
@@ -64,7 +71,7 @@ describe('a phone with a ledger that signs in to an account with a backup', () =
   }
 
   test('uploads nothing until the question is answered from the Backup screen', async () => {
-    const { api, pressButton } = await renderMergeQuestion();
+    const { api } = await renderMergeQuestion();
     await pressButton('Close');
     await pressButton('Degchi Plus, Backup needs your answer');
     expect(api.listBodies('/sync/push')).toEqual([]);
@@ -76,7 +83,7 @@ describe('a phone with a ledger that signs in to an account with a backup', () =
   });
 
   test('is asked again before its ledger is erased', async () => {
-    const { store, pressButton } = await renderMergeQuestion();
+    const { store } = await renderMergeQuestion();
 
     await pressButton(/^Use the backup/);
 
@@ -96,7 +103,7 @@ describe('the restore screen', () => {
   }
 
   test('retries an entitlement that failed to load', async () => {
-    const { api, pressButton } = await renderRestore('none', { '/entitlement': failWith() });
+    const { api } = await renderRestore('none', { '/entitlement': failWith() });
     await screen.findByText('Couldn’t reach your backup');
 
     api.routes['/entitlement'] = () => api.entitlement;
@@ -106,7 +113,7 @@ describe('the restore screen', () => {
   });
 
   test('can be skipped while offline', async () => {
-    const { services, pressButton } = await renderRestore('active', { '/sync/state': failWith() });
+    const { services } = await renderRestore('active', { '/sync/state': failWith() });
     await screen.findByText('Couldn’t reach your backup');
     await act(() => services.connectivity.setOnline(false));
 
@@ -116,7 +123,7 @@ describe('the restore screen', () => {
   });
 
   test('offers to renew an ended Plus', async () => {
-    const { pressButton } = await renderRestore('expired');
+    await renderRestore('expired');
 
     await pressButton('Renew Plus');
 

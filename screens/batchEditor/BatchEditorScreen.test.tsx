@@ -6,17 +6,14 @@ import { getDayKey } from '../../domain/days';
 import { showKeyboard } from '../../test/device';
 import {
   enterDal,
-  fillFields,
-  findButton,
   openEditor,
-  pressButton,
-  pressRadio,
   renderKitchen,
   savePot,
   typeLines,
 } from '../../test/editor/editorActions';
 import { pickDateTime } from '../../test/fakes/FakeDateTimePicker';
 import { addBatch } from '../../test/ledger/factories';
+import { fillFields, findButton, pressButton, pressRadio } from '../../test/screenActions';
 
 describe('saving', () => {
   test('stores the name, lines, yield and note', async () => {

@@ -3,15 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listOpenBatches } from '../../db/batchQueries';
 import { listIngredients } from '../../db/ingredients';
 import * as amountFormats from '../../domain/lines/formatAmount';
-import {
-  enterDal,
-  fillFields,
-  findButton,
-  openEditor,
-  pressButton,
-  pressRadio,
-  typeLines,
-} from '../../test/editor/editorActions';
+import { enterDal, openEditor, typeLines } from '../../test/editor/editorActions';
+import { fillFields, findButton, pressButton, pressRadio } from '../../test/screenActions';
 
 describe('the line field', () => {
   test('shows what it understood while the user types', async () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { listBatchServings } from '../../db/servingQueries';
-import { fillFields, pressButton, renderKitchen, savePot } from '../../test/editor/editorActions';
+import { renderKitchen, savePot } from '../../test/editor/editorActions';
 import { addBatch, addServing } from '../../test/ledger/factories';
+import { fillFields, pressButton } from '../../test/screenActions';
 
 async function editDal({ servedKatoris = 0, katoriMl = 150 } = {}) {
   const app = await renderKitchen({

@@ -2,15 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addMember } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
+import { openTab, pressButton } from '../../test/screenActions';
 
 async function exportEverything(shareFile) {
-  const { user } = await renderApp({
+  await renderApp({
     seedLedger: addMember,
     services: { fileSharing: { shareFile }, crashReporter: { reportError: jest.fn() } },
   });
-  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await user.press(await screen.findByRole('button', { name: 'Export' }));
-  await user.press(await screen.findByRole('button', { name: /^Everything/ }));
+  await openTab('Settings');
+  await pressButton('Export');
+  await pressButton(/^Everything/);
 }
 
 test('the file goes to the share sheet', async () => {

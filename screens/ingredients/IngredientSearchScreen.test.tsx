@@ -2,14 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createIngredient, listIngredients } from '../../db/ingredients';
 import { bundledIngredientSource } from '../../services/ingredientSource';
-import {
-  fillFields,
-  findButton,
-  openEditor,
-  pressButton,
-  pressRadio,
-} from '../../test/editor/editorActions';
+import { openEditor } from '../../test/editor/editorActions';
 import { addBatch, buildLine, DAL_PER_100 } from '../../test/ledger/factories';
+import { fillFields, findButton, pressButton, pressRadio } from '../../test/screenActions';
 
 async function openSearch(options = {}) {
   const app = await openEditor(options);

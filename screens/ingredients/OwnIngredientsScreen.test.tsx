@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listOpenBatches } from '../../db/batchQueries';
 import { createIngredient } from '../../db/ingredients';
-import {
-  fillFields,
-  findButton,
-  pressButton,
-  renderKitchen,
-} from '../../test/editor/editorActions';
+import { renderKitchen } from '../../test/editor/editorActions';
 import { addBatch, buildLine, DAL_PER_100 } from '../../test/ledger/factories';
+import { fillFields, findButton, openTab, pressButton } from '../../test/screenActions';
 
 const SAVED_DAL = { totalKcal: 680, lines: [{ name: 'Toor dal', kcalPer100: 340 }] };
 
@@ -20,7 +16,7 @@ async function addDalWithIngredient(store) {
 
 async function openOwnIngredients(options = {}) {
   const app = await renderKitchen(options);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton('My ingredients');
   return app;
 }

@@ -5,6 +5,7 @@ import { updateMember } from '../../db/members';
 import { NO_TARGETS } from '../../domain/targets';
 import { addBatch, addMember, addServing } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
+import { openTab, pressButton, pressRadio } from '../../test/screenActions';
 
 const MONDAY_NOON = new Date(2027, 0, 4, 12).getTime();
 const TUESDAY_NOON = new Date(2027, 0, 5, 12).getTime();
@@ -21,10 +22,9 @@ async function addWeek(store) {
 }
 
 async function openInsights() {
-  const { user } = await renderApp({ seedLedger: addWeek });
-  await user.press(await screen.findByRole('tab', { name: 'Insights' }));
+  await renderApp({ seedLedger: addWeek });
+  await openTab('Insights');
   await screen.findByText('daily average, 2 days');
-  return user;
 }
 
 test('the average covers the completed days that have entries', async () => {
@@ -41,9 +41,9 @@ test('each bar is measured against the target of its own day', async () => {
 });
 
 test('choosing a macro changes the bars and the dish ranking', async () => {
-  const user = await openInsights();
+  await openInsights();
 
-  await user.press(screen.getByRole('radio', { name: 'Protein' }));
+  await pressRadio('Protein');
 
   expect(screen.getByLabelText('Monday, 4 January: 12 g')).toBeOnTheScreen();
   expect(screen.getByText('Where Asha’s protein came from')).toBeOnTheScreen();
@@ -57,18 +57,18 @@ test('the kitchen summary shows the share eaten and what was discarded', async (
 });
 
 test('stepping back reaches an earlier week', async () => {
-  const user = await openInsights();
+  await openInsights();
 
-  await user.press(screen.getByRole('button', { name: 'Previous week' }));
+  await pressButton('Previous week');
 
   expect(await screen.findByText('No servings in this week')).toBeOnTheScreen();
   expect(screen.getByText('28 Dec – 3 Jan 2027')).toBeOnTheScreen();
 });
 
 test('a month has a bar for each of its days', async () => {
-  const user = await openInsights();
+  await openInsights();
 
-  await user.press(screen.getByRole('radio', { name: 'Month' }));
+  await pressRadio('Month');
 
   await screen.findByLabelText(/^Sunday, 31 January/);
   expect(screen.getAllByLabelText(/ January: /)).toHaveLength(31);

@@ -4,6 +4,7 @@ import { deleteMember } from '../../db/members';
 import { pickDateTime } from '../../test/fakes/FakeDateTimePicker';
 import { addBatch, addMember, addServing } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
+import { fillFields, openTab, pressButton, pressRadio } from '../../test/screenActions';
 
 const FRIDAY_NOON = new Date(2027, 0, 8, 12).getTime();
 
@@ -17,9 +18,8 @@ async function addTwoDays(store) {
 }
 
 async function openLedger(seedLedger = addTwoDays) {
-  const { user } = await renderApp({ seedLedger });
-  await user.press(await screen.findByRole('tab', { name: 'Ledger' }));
-  return user;
+  await renderApp({ seedLedger });
+  await openTab('Ledger');
 }
 
 test('an empty ledger says how to start', async () => {
@@ -36,28 +36,28 @@ test('each day shows its batches and eaten kcal', async () => {
 });
 
 test('a removed member can still be filtered', async () => {
-  const user = await openLedger();
+  await openLedger();
 
-  await user.press(await screen.findByRole('radio', { name: 'Ravi (removed member)' }));
+  await pressRadio('Ravi (removed member)');
 
   expect(await screen.findByText('680 kcal eaten')).toBeOnTheScreen();
   expect(screen.queryByText(/255 kcal eaten/)).toBeNull();
 });
 
 test('a search without a match names the query', async () => {
-  const user = await openLedger();
+  await openLedger();
 
-  await user.press(await screen.findByRole('button', { name: 'Search' }));
-  await user.paste(screen.getByLabelText('Search by dish'), 'rasam');
+  await pressButton('Search');
+  await fillFields({ 'Search by dish': 'rasam' });
 
   expect(await screen.findByText('Nothing found for “rasam”')).toBeOnTheScreen();
 });
 
 test('a jump to a date hides later days', async () => {
-  const user = await openLedger();
+  await openLedger();
   await screen.findByText('1 pot · 255 kcal eaten');
 
-  await user.press(screen.getByRole('button', { name: 'Jump to a date' }));
+  await pressButton('Jump to a date');
   await pickDateTime(new Date(FRIDAY_NOON));
 
   await waitFor(() => expect(screen.queryByText(/255 kcal eaten/)).toBeNull());

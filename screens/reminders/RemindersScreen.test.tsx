@@ -5,6 +5,7 @@ import { FakeNotifications } from '../../dev/FakeNotifications';
 import { pickDateTime } from '../../test/fakes/FakeDateTimePicker';
 import { addMember } from '../../test/ledger/factories';
 import { renderApp, setAppState } from '../../test/renderApp';
+import { openTab, pressButton } from '../../test/screenActions';
 
 const LUNCH = { label: 'Lunch', time: '13:00', weekdays: [1, 4], enabled: true };
 
@@ -20,16 +21,16 @@ async function openReminders(permission, reminders = [LUNCH]) {
       }
     },
   });
-  const pressButton = async name => user.press(await screen.findByRole('button', { name }));
-  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  await openTab('Settings');
   await pressButton(/^Reminders/);
   const waitForTriggerCount = count =>
     waitFor(() => expect(notifications.state.triggers).toHaveLength(count));
-  return { user, store, notifications, pressButton, waitForTriggerCount };
+  return { user, store, notifications, waitForTriggerCount };
 }
 
 test('a new reminder is scheduled on its weekdays', async () => {
-  const { user, pressButton, waitForTriggerCount } = await openReminders('undetermined', []);
+  const { user, waitForTriggerCount } = await openReminders('undetermined', []);
 
   await pressButton('Add reminder');
   await pressButton(/^Time/);
@@ -43,7 +44,7 @@ test('a new reminder is scheduled on its weekdays', async () => {
 });
 
 test('a reminder without weekdays is refused', async () => {
-  const { user, pressButton } = await openReminders('granted', [{ ...LUNCH, weekdays: [1] }]);
+  const { user } = await openReminders('granted', [{ ...LUNCH, weekdays: [1] }]);
 
   await pressButton(/Lunch · Mon/);
   await user.press(await screen.findByRole('checkbox', { name: 'Monday' }));
@@ -63,7 +64,7 @@ test('switching a reminder off cancels its triggers', async () => {
 });
 
 test('deleting a reminder cancels its triggers', async () => {
-  const { pressButton, waitForTriggerCount } = await openReminders('granted');
+  const { waitForTriggerCount } = await openReminders('granted');
 
   await pressButton(/Lunch · Mon, Thu/);
   await pressButton('Delete reminder');
@@ -81,7 +82,7 @@ test('a reminder from another phone stays enabled under the permission banner', 
 });
 
 test('the banner opens the system settings', async () => {
-  const { notifications, pressButton } = await openReminders('denied');
+  const { notifications } = await openReminders('denied');
 
   await pressButton('Open settings');
 

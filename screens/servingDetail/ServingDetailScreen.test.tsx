@@ -5,42 +5,40 @@ import { pickDateTime } from '../../test/fakes/FakeDateTimePicker';
 import { addDalHousehold } from '../../test/ledger/households';
 import { TEST_NOW } from '../../test/ledger/testStore';
 import { renderApp } from '../../test/renderApp';
-import { fillInput, pressButtons } from '../../test/screenQueries';
+import { fillFields, findButton, pressButton, pressRadio } from '../../test/screenActions';
 
 const SERVING_ROW = /^Dal, Asha/;
 
 async function openServing(seedLedger = store => addDalHousehold(store, { servedKatoris: 2 })) {
   const app = await renderApp({ seedLedger });
-  await pressButtons(app.user, SERVING_ROW);
-  await screen.findByRole('button', { name: 'Save changes' });
+  await pressButton(SERVING_ROW);
+  await findButton('Save changes');
   return app;
 }
 
 test('changing 2 katoris to 1 halves the kcal', async () => {
-  const { user } = await openServing();
+  await openServing();
 
-  await fillInput('Katoris', '1');
-  await pressButtons(user, 'Save changes');
+  await fillFields({ Katoris: '1' });
+  await pressButton('Save changes');
 
-  expect(
-    await screen.findByRole('button', { name: /^Dal, Asha, 1 katori, .*170 kcal/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Dal, Asha, 1 katori, .*170 kcal/)).toBeOnTheScreen();
 });
 
 test('lowering the last serving reopens a batch that had run out', async () => {
-  const { user } = await openServing(store => addDalHousehold(store, { servedKatoris: 4 }));
+  await openServing(store => addDalHousehold(store, { servedKatoris: 4 }));
 
-  await pressButtons(user, 'Decrease Katoris', 'Decrease Katoris', 'Save changes');
+  await pressButton('Decrease Katoris', 'Decrease Katoris', 'Save changes');
 
-  expect(await screen.findByRole('button', { name: /^Dal, .* 1 left/ })).toBeOnTheScreen();
+  expect(await findButton(/^Dal, .* 1 left/)).toBeOnTheScreen();
 });
 
 test('a count past the remainder offers to correct the yield', async () => {
-  const { user } = await openServing();
+  await openServing();
 
-  await fillInput('Katoris', '4.5');
+  await fillFields({ Katoris: '4.5' });
   expect(screen.getByText('Only 4 katoris left')).toBeOnTheScreen();
-  await pressButtons(user, 'It made more');
+  await pressButton('It made more');
 
   expect(screen.getByRole('button', { name: 'Save as 4.5 katoris' })).toBeOnTheScreen();
 });
@@ -48,19 +46,19 @@ test('a count past the remainder offers to correct the yield', async () => {
 test('a count of 0 cannot be saved', async () => {
   await openServing();
 
-  await fillInput('Katoris', '0');
+  await fillFields({ Katoris: '0' });
 
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
 });
 
 test('the serving can move to another member', async () => {
-  const { user } = await openServing();
+  await openServing();
 
-  await pressButtons(user, /^Who had it/);
-  await user.press(await screen.findByRole('radio', { name: 'Ravi' }));
-  await pressButtons(user, 'Save changes');
+  await pressButton(/^Who had it/);
+  await pressRadio('Ravi');
+  await pressButton('Save changes');
 
-  expect(await screen.findByRole('button', { name: /^Dal, Ravi/ })).toBeOnTheScreen();
+  expect(await findButton(/^Dal, Ravi/)).toBeOnTheScreen();
 });
 
 test('a removed member’s serving keeps their label', async () => {
@@ -75,29 +73,29 @@ test('a removed member’s serving keeps their label', async () => {
 });
 
 test('a time before cooking offers to move the cooking time', async () => {
-  const { user } = await openServing();
-  await pressButtons(user, /^When/, /^Time/);
+  await openServing();
+  await pressButton(/^When/, /^Time/);
   await pickDateTime(new Date(TEST_NOW - 60 * 60_000));
 
-  await pressButtons(user, 'Done', 'Save changes', 'Move it and save');
+  await pressButton('Done', 'Save changes', 'Move it and save');
 
-  expect(await screen.findByRole('button', { name: /^Dal, 12:42 pm/ })).toBeOnTheScreen();
+  expect(await findButton(/^Dal, 12:42 pm/)).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted serving', async () => {
-  const { user } = await openServing();
-  await pressButtons(user, 'Delete serving');
-  await screen.findByRole('button', { name: /^Dal, .*4 left/ });
+  await openServing();
+  await pressButton('Delete serving');
+  await findButton(/^Dal, .*4 left/);
 
-  await pressButtons(user, 'Undo');
+  await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: SERVING_ROW })).toBeOnTheScreen();
+  expect(await findButton(SERVING_ROW)).toBeOnTheScreen();
 });
 
 test('the serving links to its batch', async () => {
-  const { user } = await openServing();
+  await openServing();
 
-  await pressButtons(user, /^See the pot/);
+  await pressButton(/^See the pot/);
 
   expect(await screen.findByText('2 katoris left')).toBeOnTheScreen();
 });

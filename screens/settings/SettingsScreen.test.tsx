@@ -4,27 +4,24 @@ import { listMembers } from '../../db/members';
 import { getSettings } from '../../db/settings';
 import { addMember } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
+import { findButton, openTab, pressButton, pressRadio } from '../../test/screenActions';
 
 async function openSettingsRow(name: string | RegExp) {
   const app = await renderApp({ seedLedger: store => addMember(store, { kcalTarget: 1800 }) });
-  await screen.findByRole('button', { name: 'Cook a pot' });
-  await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await app.user.press(await screen.findByRole('button', { name }));
+  await findButton('Cook a pot');
+  await openTab('Settings');
+  await pressButton(name);
   return app;
-}
-
-function getButton(name: string) {
-  return screen.getByRole('button', { name });
 }
 
 describe('kitchen', () => {
   test('a new katori size is saved', async () => {
-    const { user, store } = await openSettingsRow('Katori size, 150 ml');
+    const { store } = await openSettingsRow('Katori size, 150 ml');
 
-    await user.press(getButton('Increase Katori size in ml'));
-    await user.press(getButton('Save size'));
+    await pressButton('Increase Katori size in ml');
+    await pressButton('Save size');
 
-    await screen.findByRole('button', { name: 'Katori size, 160 ml' });
+    await findButton('Katori size, 160 ml');
     expect(await getSettings(store)).toMatchObject({ katoriMl: 160 });
   });
 
@@ -32,9 +29,9 @@ describe('kitchen', () => {
     const { user } = await openSettingsRow('Region, India');
 
     await user.paste(screen.getByLabelText('Search countries'), 'germ');
-    await user.press(screen.getByRole('radio', { name: 'Germany' }));
+    await pressRadio('Germany');
 
-    expect(await screen.findByRole('button', { name: 'Asha, 1.800 kcal' })).toBeOnTheScreen();
+    expect(await findButton('Asha, 1.800 kcal')).toBeOnTheScreen();
   });
 });
 
@@ -50,25 +47,25 @@ describe('household', () => {
 
     await user.paste(screen.getByLabelText('Name'), ' Ravi ');
     await user.paste(screen.getByLabelText('Protein'), '75');
-    await user.press(getButton('Save member'));
+    await pressButton('Save member');
 
-    expect(await screen.findByRole('button', { name: 'Ravi, 75 g protein' })).toBeOnTheScreen();
+    expect(await findButton('Ravi, 75 g protein')).toBeOnTheScreen();
   });
 
   test('clearing a target removes it', async () => {
     const { user } = await openSettingsRow('Asha, 1,800 kcal');
 
     await user.clear(screen.getByLabelText('Calories'));
-    await user.press(getButton('Save member'));
+    await pressButton('Save member');
 
-    expect(await screen.findByRole('button', { name: 'Asha, No targets' })).toBeOnTheScreen();
+    expect(await findButton('Asha, No targets')).toBeOnTheScreen();
   });
 
   test('a target out of range is refused under its field', async () => {
     const { user, store } = await openSettingsRow('Asha, 1,800 kcal');
 
     await user.paste(screen.getByLabelText('Calories'), '10001');
-    await user.press(getButton('Save member'));
+    await pressButton('Save member');
 
     expect(await screen.findByText('Enter a number from 0 to 10,000.')).toBeOnTheScreen();
     expect(await listMembers(store.database)).toMatchObject([{ kcalTarget: 1800 }]);
@@ -81,7 +78,7 @@ describe('household', () => {
     const executor = await services.openSqlExecutor();
     await executor.execute('PRAGMA query_only = ON', []);
 
-    await user.press(getButton('Save member'));
+    await pressButton('Save member');
 
     expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ravi');
@@ -91,8 +88,8 @@ describe('household', () => {
     const { user } = await openSettingsRow('Add member');
     await user.paste(screen.getByLabelText('Name'), 'Ravi');
 
-    await user.press(getButton('Close'));
-    await user.press(getButton('Keep editing'));
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ravi');
   });
@@ -101,18 +98,18 @@ describe('household', () => {
     const { user, store } = await openSettingsRow('Add member');
     await user.paste(screen.getByLabelText('Name'), 'Ravi');
 
-    await user.press(getButton('Close'));
-    await user.press(getButton('Discard'));
+    await pressButton('Close');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
     expect(await listMembers(store.database)).toHaveLength(1);
   });
 
   test('a member is removed after confirmation', async () => {
-    const { user } = await openSettingsRow('Asha, 1,800 kcal');
+    await openSettingsRow('Asha, 1,800 kcal');
 
-    await user.press(getButton('Remove member'));
-    await user.press(getButton('Remove'));
+    await pressButton('Remove member');
+    await pressButton('Remove');
 
     expect(await screen.findByText('No one here yet')).toBeOnTheScreen();
   });

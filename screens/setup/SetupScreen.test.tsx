@@ -3,19 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { listMembers } from '../../db/members';
 import { getSettings } from '../../db/settings';
 import { renderApp } from '../../test/renderApp';
+import { findButton, pressButton, pressRadio } from '../../test/screenActions';
 
 async function openSetup(stepIndex = 0) {
   const app = await renderApp();
-  await app.user.press(screen.getByRole('button', { name: 'Continue as guest' }));
+  await pressButton('Continue as guest');
   for (let index = 0; index < stepIndex; index += 1) {
-    await app.user.press(screen.getByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
   }
   return app;
 }
 
-async function finishSetup(user, buttonName: string) {
-  await user.press(screen.getByRole('button', { name: buttonName }));
-  await screen.findByRole('button', { name: 'Cook a pot' });
+async function finishSetup(buttonName: string) {
+  await pressButton(buttonName);
+  await findButton('Cook a pot');
 }
 
 test('the region starts as that of the device', async () => {
@@ -25,18 +26,18 @@ test('the region starts as that of the device', async () => {
 });
 
 test('skipping creates the member "Me" without targets', async () => {
-  const { user, store } = await openSetup();
+  const { store } = await openSetup();
 
-  await finishSetup(user, 'Skip');
+  await finishSetup('Skip');
 
   expect(await listMembers(store.database)).toMatchObject([{ name: 'Me', kcalTarget: 0 }]);
 });
 
 test('skipping keeps the katori size that was already chosen', async () => {
-  const { user, store } = await openSetup(1);
-  await user.press(screen.getByRole('radio', { name: 'Large, 200 ml' }));
+  const { store } = await openSetup(1);
+  await pressRadio('Large, 200 ml');
 
-  await finishSetup(user, 'Skip');
+  await finishSetup('Skip');
 
   expect(await getSettings(store)).toMatchObject({ katoriMl: 200 });
 });
@@ -55,7 +56,7 @@ test('the last step saves the member with their targets', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Asha');
   await user.paste(screen.getByLabelText('Calories'), '1,800');
 
-  await finishSetup(user, 'Start cooking');
+  await finishSetup('Start cooking');
 
   expect(await listMembers(store.database)).toMatchObject([{ name: 'Asha', kcalTarget: 1800 }]);
 });
@@ -64,17 +65,17 @@ test('a typed name survives going back a step', async () => {
   const { user } = await openSetup(2);
   await user.paste(screen.getByLabelText('Name'), 'Asha');
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Back');
+  await pressButton('Continue');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Asha');
 });
 
 test('a completed setup is not shown after a restart', async () => {
-  const { user, restartApp } = await openSetup();
-  await finishSetup(user, 'Skip');
+  const { restartApp } = await openSetup();
+  await finishSetup('Skip');
 
   await restartApp();
 
-  expect(await screen.findByRole('button', { name: 'Cook a pot' })).toBeOnTheScreen();
+  expect(await findButton('Cook a pot')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { openLedgerStore } from '../../db/store';
 import { addDalHousehold } from '../../test/ledger/households';
 import { TEST_NOW } from '../../test/ledger/testStore';
 import { renderApp } from '../../test/renderApp';
+import { findButton } from '../../test/screenActions';
 import { KillableStorage } from '../../test/sync/KillableStorage';
 
 /** Rebuilds a table, as drizzle-kit does to change a column. Between the drop and the rename it is gone. */
@@ -24,7 +25,7 @@ async function startWithServing() {
   await addDalHousehold(store, { servedKatoris: 1.5 });
   const crashReporter = { reportError: jest.fn() };
   const app = await renderApp({ services: { ...storage.launch(), crashReporter } });
-  await screen.findByRole('button', { name: /2\.5 left/ });
+  await findButton(/2\.5 left/);
   return { ...app, storage };
 }
 
@@ -45,7 +46,7 @@ test('a kill at each statement of a migration loses nothing', async () => {
   await restartApp();
 
   expect(stepCount).toBeGreaterThan(NEXT_MIGRATION.length);
-  expect(await screen.findByRole('button', { name: /2\.5 left/ })).toBeOnTheScreen();
+  expect(await findButton(/2\.5 left/)).toBeOnTheScreen();
 });
 
 test('a newer version’s database and key-value store stay unchanged', async () => {

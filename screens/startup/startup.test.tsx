@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listMembers } from '../../db/members';
 import { addMember } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
-
-const TRY_AGAIN = { name: 'Try again' };
+import { pressButton } from '../../test/screenActions';
 
 async function startWithAsha(services = {}) {
   const app = await renderApp({
@@ -16,14 +15,14 @@ async function startWithAsha(services = {}) {
 }
 
 test('a database that fails to open is reported, and opens unchanged on retry', async () => {
-  const { user, services, restartApp } = await startWithAsha();
+  const { services, restartApp } = await startWithAsha();
   const error = new Error('disk I/O error');
   jest.spyOn(services, 'openSqlExecutor').mockRejectedValueOnce(error);
   await restartApp();
   expect(screen.getByText('Your ledger didn’t open')).toBeOnTheScreen();
   expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);
 
-  await user.press(screen.getByRole('button', TRY_AGAIN));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Asha')).toBeOnTheScreen();
 });
@@ -53,16 +52,16 @@ test('a failed read shows an error instead of an empty day', async () => {
 test('a rendering error is reported, and retry returns to the app', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const error = new Error('Picker failed to render');
-  const { user, services } = await startWithAsha({
+  const { services } = await startWithAsha({
     DateTimePicker: () => {
       throw error;
     },
   });
-  await user.press(screen.getByRole('button', { name: /Pick a date/ }));
+  await pressButton(/Pick a date/);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);
 
-  await user.press(screen.getByRole('button', TRY_AGAIN));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Asha')).toBeOnTheScreen();
 });

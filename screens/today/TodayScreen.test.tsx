@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { findBatch } from '../../db/batchQueries';
 import { deleteMember, updateMember } from '../../db/members';
@@ -8,14 +9,14 @@ import { pickDateTime } from '../../test/fakes/FakeDateTimePicker';
 import { addBatch, addMember, addServing } from '../../test/ledger/factories';
 import { TEST_NOW } from '../../test/ledger/testStore';
 import { renderApp, setAppState } from '../../test/renderApp';
+import { findButton, pressButton, pressRadio } from '../../test/screenActions';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const EMPTY_MESSAGE = 'Nothing cooked today — add your first pot.';
 
 /** Asha, and a pot of 4 katoris of 170 kcal from which she ate on the day it was cooked. */
 async function openToday({ kcalTarget = 1800, ageInDays = 0, katoris = 1.5, now = TEST_NOW } = {}) {
   const ids = { memberId: '', batchId: '' };
-  const cookedAt = TEST_NOW - ageInDays * DAY_MS;
+  const cookedAt = TEST_NOW - ageInDays * millisecondsInDay;
   const app = await renderApp({
     now,
     seedLedger: async store => {
@@ -24,7 +25,7 @@ async function openToday({ kcalTarget = 1800, ageInDays = 0, katoris = 1.5, now 
       await addServing(store, ids.batchId, { memberId: ids.memberId, katoris, servedAt: cookedAt });
     },
   });
-  await screen.findByRole('button', { name: 'Cook a pot' });
+  await findButton('Cook a pot');
   return { ...app, ...ids };
 }
 
@@ -73,13 +74,13 @@ describe('member cards', () => {
   });
 
   test('a past day keeps the target that applied then', async () => {
-    const { user, store, memberId, restartApp } = await openToday({ ageInDays: 1 });
+    const { store, memberId, restartApp } = await openToday({ ageInDays: 1 });
     const fields = { ...NO_TARGETS, name: 'Asha', kcalTarget: 1500 };
     await updateMember(store, { memberId, fields });
     await restartApp();
     await findKcalRing('0 of 1,500');
 
-    await user.press(screen.getByRole('radio', { name: 'Saturday, 9 January' }));
+    await pressRadio('Saturday, 9 January');
 
     expect(await findKcalRing('255 of 1,800')).toBeOnTheScreen();
   });
@@ -87,9 +88,9 @@ describe('member cards', () => {
 
 describe('days', () => {
   test('the picker opens a day beyond the strip', async () => {
-    const { user } = await openToday({ ageInDays: 20 });
+    await openToday({ ageInDays: 20 });
 
-    await user.press(screen.getByRole('button', { name: /Pick a date/ }));
+    await pressButton(/Pick a date/);
     await pickDateTime(new Date(2026, 11, 21));
 
     expect(await findKcalRing('255 of 1,800')).toBeOnTheScreen();
@@ -97,14 +98,14 @@ describe('days', () => {
   });
 
   test('the strip offers yesterday on a Monday', async () => {
-    await openToday({ now: TEST_NOW + DAY_MS });
+    await openToday({ now: TEST_NOW + millisecondsInDay });
 
     expect(screen.getByRole('radio', { name: 'Sunday, 10 January' })).toBeOnTheScreen();
   });
 
   test('resuming the next morning shows the new date with the leftovers', async () => {
-    const { user } = await openToday({ now: new Date(2027, 0, 10, 23, 50).getTime() });
-    await user.press(screen.getByRole('radio', { name: 'Friday, 8 January' }));
+    await openToday({ now: new Date(2027, 0, 10, 23, 50).getTime() });
+    await pressRadio('Friday, 8 January');
     await screen.findByText('Nothing cooked on this day.');
     await setAppState('background');
 
@@ -146,9 +147,9 @@ describe('pots', () => {
   });
 
   test.each(['finished', 'discarded'])('an older pot can be marked %s', async status => {
-    const { user, store, batchId } = await openToday({ ageInDays: 3 });
+    const { store, batchId } = await openToday({ ageInDays: 3 });
 
-    await user.press(screen.getByRole('button', { name: `Mark ${status}: Dal` }));
+    await pressButton(`Mark ${status}: Dal`);
 
     await screen.findByText(`Dal marked ${status}`);
     await waitFor(() => expect(screen.queryByText('In the kitchen')).toBeNull());
@@ -156,11 +157,11 @@ describe('pots', () => {
   });
 
   test('Undo reopens a discarded pot', async () => {
-    const { user } = await openToday({ ageInDays: 3 });
-    await user.press(screen.getByRole('button', { name: 'Mark discarded: Dal' }));
+    await openToday({ ageInDays: 3 });
+    await pressButton('Mark discarded: Dal');
     await waitFor(() => expect(screen.queryByText('In the kitchen')).toBeNull());
 
-    await user.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     expect(await screen.findByText('2.5 left')).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { buildEntitlement, failWith, refuseWith } from '../../test/fakes/FakeApi
 import { addMember } from '../../test/ledger/factories';
 import { renderGuestApp, renderSignedInApp } from '../../test/renderAccountApp';
 import { setAppState } from '../../test/renderApp';
+import { findButton, openTab, pressButton } from '../../test/screenActions';
 
 const OFFER_TITLE = 'Room for the whole household';
 const EXPIRED_TITLE = 'Your Plus has ended';
@@ -17,7 +18,7 @@ const addMembers = memberCount => async store => {
 
 async function renderOffer() {
   const app = await renderSignedInApp('none');
-  await app.pressButton(/^Degchi Plus,/);
+  await pressButton(/^Degchi Plus,/);
   await screen.findByText(/₹799/);
   return app;
 }
@@ -29,15 +30,15 @@ async function expirePlus(api) {
 
 describe('buying Plus', () => {
   test('a guest signs in and comes back to the offer', async () => {
-    const { openSettings, pressButton, requestCode, enterCode } = await renderGuestApp();
-    await openSettings();
+    const { requestCode, enterCode } = await renderGuestApp();
+    await openTab('Settings');
     await pressButton(/^Degchi Plus,/);
 
     await pressButton('Sign in to get Plus');
     await requestCode();
     await enterCode();
 
-    expect(await screen.findByRole('button', { name: 'Get Plus' })).toBeOnTheScreen();
+    expect(await findButton('Get Plus')).toBeOnTheScreen();
   });
 
   test.each([
@@ -45,7 +46,7 @@ describe('buying Plus', () => {
     ['cancel', /Purchase cancelled/],
     ['failure', /didn’t go through/],
   ])('the store behavior %s shows %s', async (behavior, expectedText) => {
-    const { billing, pressButton } = await renderOffer();
+    const { billing } = await renderOffer();
     billing.setState({ behavior });
 
     await pressButton('Get Plus');
@@ -54,7 +55,7 @@ describe('buying Plus', () => {
   });
 
   test('an unconfirmed payment is pending until a check confirms it', async () => {
-    const { api, pressButton } = await renderOffer();
+    const { api } = await renderOffer();
     const workingRoute = api.routes['/entitlement/verify'];
     api.routes['/entitlement/verify'] = failWith();
     await pressButton('Get Plus');
@@ -76,9 +77,9 @@ describe('buying Plus', () => {
   });
 
   test('says so when billing is unavailable', async () => {
-    const { billing, openSettings, pressButton } = await renderGuestApp();
+    const { billing } = await renderGuestApp();
     billing.setState({ behavior: 'unavailable' });
-    await openSettings();
+    await openTab('Settings');
 
     await pressButton(/^Degchi Plus,/);
 
@@ -86,7 +87,7 @@ describe('buying Plus', () => {
   });
 
   test('restoring without a purchase says that none was found', async () => {
-    const { pressButton } = await renderOffer();
+    await renderOffer();
 
     await pressButton('Restore purchase');
 
@@ -95,7 +96,7 @@ describe('buying Plus', () => {
 
   test('links to the terms, the privacy policy and the store that sold Plus', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-    const { pressButton } = await renderOffer();
+    await renderOffer();
     await pressButton('Get Plus');
 
     for (const label of ['Manage subscription', 'Terms', 'Privacy']) {
@@ -118,7 +119,7 @@ describe('Add member', () => {
     ['active', 12, /Plus has room for 12 members/],
     ['expired', 3, EXPIRED_TITLE],
   ])('with the entitlement %s and %i members shows %s', async (status, memberCount, text) => {
-    const { pressButton } = await renderSignedInApp(status, addMembers(memberCount));
+    await renderSignedInApp(status, addMembers(memberCount));
 
     await pressButton('Add member');
 
@@ -128,7 +129,7 @@ describe('Add member', () => {
 
 describe('when Plus ends', () => {
   test('a 403 opens Upgrade once', async () => {
-    const { api, pressButton, restartApp } = await renderSignedInApp('active');
+    const { api, restartApp } = await renderSignedInApp('active');
     api.entitlement = buildEntitlement('expired');
     api.routes['/sync/state'] = refuseWith(403, 'plus_required');
     await pressButton(/^Sync now/);
@@ -145,7 +146,7 @@ describe('when Plus ends', () => {
     ['screen', 'Add member'],
     ['sheet', /^Katori size/],
   ])('Upgrade waits until the open form %s closes', async (_kind, formButton) => {
-    const { api, pressButton } = await renderSignedInApp('active');
+    const { api } = await renderSignedInApp('active');
     await pressButton(formButton);
 
     await expirePlus(api);

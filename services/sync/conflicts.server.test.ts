@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { deleteBatch, restoreBatch, updateBatch } from '../../db/batches';
 import { findBatch } from '../../db/batchQueries';
 import { listIngredients, saveCatalogPicks, updateIngredient } from '../../db/ingredients';
@@ -7,8 +9,6 @@ import { getSettings, updateSettings } from '../../db/settings';
 import { completeSetup } from '../../db/setup';
 import { addServing, buildBatchFields, buildLine } from '../../test/ledger/factories';
 import { buildCatalogPick, createTwoPhones, syncInTurn } from '../../test/sync/scenarios';
-
-const DAY_MS = 86_400_000;
 
 function editBatch({ store }, batchId, overrides) {
   const fields = buildBatchFields(store, overrides);
@@ -69,7 +69,7 @@ test('of two edits with the same updatedAt, the first to be pushed wins on both 
 });
 
 test('an edit beats the version that it replaced, although the clock is behind', async () => {
-  otherPhone.now -= 365 * DAY_MS;
+  otherPhone.now -= 365 * millisecondsInDay;
   await editBatch(otherPhone, batchId, { dishName: 'Chole' });
 
   await syncBoth();

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { listOpenBatches } from '../../db/batchQueries';
 import {
   createReminder,
@@ -15,8 +17,6 @@ import {
   syncInTurn,
 } from '../../test/sync/scenarios';
 import { createNetworkError, TestPhone } from '../../test/sync/TestPhone';
-
-const DAY_MS = 86_400_000;
 
 const listPulledPages = phone => phone.listRequests('/sync').map(request => request.params);
 
@@ -73,7 +73,7 @@ test('a push does not skip the rows that another phone pushed just before', asyn
 
 test('a row uploaded late with an old timestamp is pulled', async () => {
   const { phone, otherPhone } = await createTwoPhones();
-  otherPhone.now -= 30 * DAY_MS;
+  otherPhone.now -= 30 * millisecondsInDay;
   await addBatch(otherPhone.store);
 
   await syncInTurn(phone, otherPhone, phone);

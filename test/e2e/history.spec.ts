@@ -1,16 +1,16 @@
 import { readFile } from 'node:fs/promises';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { addBatch, addMember, addServing } from '../ledger/factories';
 import { openSettingsRow, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** One dish on each of 60 days, served once to Asha. The oldest is kheer. */
 async function addSixtyDays(store) {
   const memberId = await addMember(store, { kcalTarget: 1800 });
   for (let age = 0; age < 60; age++) {
-    const time = store.getNow() - age * DAY_MS;
+    const time = store.getNow() - age * millisecondsInDay;
     const dishName = age === 59 ? 'Kheer' : 'Dal';
     const batchId = await addBatch(store, { dishName, cookedAt: time, yieldKatori: 1 });
     await addServing(store, batchId, { memberId, servedAt: time });

@@ -1,11 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { logMeal } from '../../db/servings';
 import { addBatch, addMember } from '../ledger/factories';
 import { addDalHousehold } from '../ledger/households';
 import { tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseBatch, getBatchTile, getMemberCard, openStandaloneFood } from './support/serving';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const DINNER = [
   { dishName: 'Dal', portionUnit: 'katori', yieldKatori: 4, counts: [1, 1.5, 0.5, 1] },
@@ -19,7 +19,7 @@ async function addUsualDinner(store) {
   for (const name of ['Asha', 'Ravi', 'Meera', 'Dadi']) {
     memberIds.push(await addMember(store, { name }));
   }
-  const servedAt = store.getNow() - DAY_MS;
+  const servedAt = store.getNow() - millisecondsInDay;
   for (const { counts, ...fields } of DINNER) {
     const batchId = await addBatch(store, { ...fields, cookedAt: servedAt });
     const portions = counts.map((katoris, index) => ({

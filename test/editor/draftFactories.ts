@@ -5,17 +5,15 @@ import { type BatchDraft, createBlankDraft } from '../../domain/draft/batchDraft
 import type { ParseContext } from '../../domain/lines/parsedLine';
 import { createFakeIngredientSource } from '../fakes/fakeIngredientSource';
 import { TEST_NOW } from '../ledger/testStore';
+import { buildParseContext } from '../parseContext';
 
 const ingredientSource = createFakeIngredientSource();
 
 export function buildContext({ katoriMl = 150, ownIngredients = [] } = {}): ParseContext {
-  return {
+  return buildParseContext({
     index: ingredientSource.createIndex(ownIngredients),
-    locale: 'en-IN',
     measures: { region: 'IN', katoriMl },
-    corrections: {},
-    usage: 'pot',
-  };
+  });
 }
 
 /** A valid draft of Dal in 4 katoris, with `typedLines` entered through the line field. */

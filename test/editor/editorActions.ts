@@ -4,25 +4,7 @@ import { listOpenBatches } from '../../db/batchQueries';
 import { createFakeIngredientSource } from '../fakes/fakeIngredientSource';
 import { addMember } from '../ledger/factories';
 import { renderApp } from '../renderApp';
-import { fillInput } from '../screenQueries';
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await findButton(name));
-}
-
-export async function pressRadio(name: string) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function fillFields(values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) {
-    await fillInput(label, text);
-  }
-}
+import { fillFields, pressButton } from '../screenActions';
 
 export async function typeLines(...lines: string[]) {
   for (const line of lines) {

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { deleteBatch, restoreBatch, updateBatch } from '../../db/batches';
@@ -15,7 +16,6 @@ import { addBatch, addMember, addServing, buildBatchFields } from '../ledger/fac
 import { buildCatalogPick } from './scenarios';
 import { createNetworkError } from './TestPhone';
 
-const HOUR_MS = 3_600_000;
 /** Before every phone's clock, so that no serving is refused for its time. */
 const COOKED_AT = Date.UTC(2020, 0, 1);
 
@@ -69,7 +69,13 @@ const networkFaultArbitrary = fc.record({
 /** A write makes up to about 10 storage calls, and a sync up to about 50. */
 const killArbitrary = maxStepCount => fc.option(fc.nat(maxStepCount), { freq: 3 });
 
-const clockShiftArbitrary = fc.constantFrom(-48 * HOUR_MS, -1, 1, 999, HOUR_MS);
+const clockShiftArbitrary = fc.constantFrom(
+  -48 * millisecondsInHour,
+  -1,
+  1,
+  999,
+  millisecondsInHour,
+);
 
 const actionArbitrary = fc.oneof(
   { weight: 40, arbitrary: fc.record({ write: writeArbitrary, killAfter: killArbitrary(12) }) },
