@@ -49,10 +49,10 @@ class Entity:
 
 
 ENTITIES = {
-    EntityName.SETTINGS: Entity(models.HouseholdSettings, rows.SettingsRow),
-    EntityName.MEMBER: Entity(models.Member, rows.MemberRow),
-    EntityName.INGREDIENT: Entity(models.Ingredient, rows.IngredientRow),
-    EntityName.BATCH: Entity(models.Batch, rows.BatchRow),
-    EntityName.SERVING: Entity(models.Serving, rows.ServingRow),
-    EntityName.REMINDER: Entity(models.Reminder, rows.ReminderRow),
+    EntityName.SETTINGS: Entity(models.HouseholdSettings, rows.SyncedSettings),
+    EntityName.MEMBER: Entity(models.Member, rows.SyncedMember),
+    EntityName.INGREDIENT: Entity(models.Ingredient, rows.SyncedIngredient),
+    EntityName.BATCH: Entity(models.Batch, rows.SyncedBatch),
+    EntityName.SERVING: Entity(models.Serving, rows.SyncedServing),
+    EntityName.REMINDER: Entity(models.Reminder, rows.SyncedReminder),
 }

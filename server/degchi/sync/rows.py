@@ -37,7 +37,7 @@ class SyncedRow(CamelModel):
     deleted_at: Timestamp | None
 
 
-class SettingsRow(SyncedRow):
+class SyncedSettings(SyncedRow):
     region: str = Field(pattern=r"^[A-Z]{2}$")
     katori_ml: KatoriMl
     locale: str = Field(pattern=r"^[a-z]{2,3}-[A-Z]{2}$")
@@ -54,7 +54,7 @@ class PreviousTargets(Targets):
     last_date: date
 
 
-class MemberRow(Targets, SyncedRow):
+class SyncedMember(Targets, SyncedRow):
     name: Text = Field(max_length=40)
     sort_order: StrictInt = Field(ge=0, le=MAX_INT32)
     previous_targets: list[PreviousTargets] = Field(max_length=4_000, fail_fast=True)
@@ -67,7 +67,7 @@ class NutrientsPer100(CamelModel):
     fat_per100: MacroPer100
 
 
-class IngredientRow(NutrientsPer100, SyncedRow):
+class SyncedIngredient(NutrientsPer100, SyncedRow):
     name: IngredientName
     source: Literal["manual", "fdc", "cofid"]
     fdc_id: Annotated[StrictInt, Field(gt=0, le=MAX_INT32)] | None
@@ -90,7 +90,7 @@ class BatchIngredient(NutrientsPer100):
     household_quantity: Annotated[Number, Field(gt=0, le=MAX_LINE_QUANTITY)] | None
 
 
-class BatchRow(SyncedRow):
+class SyncedBatch(SyncedRow):
     dish_name: Text = Field(max_length=60)
     batch_type: Literal["cooked", "standalone"]
     cooked_at: Timestamp
@@ -106,7 +106,7 @@ class BatchRow(SyncedRow):
     lines: list[BatchIngredient] = Field(max_length=100, fail_fast=True)
 
 
-class ServingRow(SyncedRow):
+class SyncedServing(SyncedRow):
     batch_id: UUID
     member_id: UUID | None
     katoris: PortionCount
@@ -117,7 +117,7 @@ class ServingRow(SyncedRow):
     fat: NutrientTotal
 
 
-class ReminderRow(SyncedRow):
+class SyncedReminder(SyncedRow):
     label: Text = Field(max_length=40)
     time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
     weekdays: list[Weekday] = Field(min_length=1, max_length=7)

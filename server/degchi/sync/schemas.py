@@ -36,27 +36,27 @@ class SyncOp(CamelModel, Generic[RowT]):
         return self
 
 
-class SettingsOp(SyncOp[rows.SettingsRow]):
+class SettingsOp(SyncOp[rows.SyncedSettings]):
     entity: Literal[EntityName.SETTINGS]
 
 
-class MemberOp(SyncOp[rows.MemberRow]):
+class MemberOp(SyncOp[rows.SyncedMember]):
     entity: Literal[EntityName.MEMBER]
 
 
-class IngredientOp(SyncOp[rows.IngredientRow]):
+class IngredientOp(SyncOp[rows.SyncedIngredient]):
     entity: Literal[EntityName.INGREDIENT]
 
 
-class BatchOp(SyncOp[rows.BatchRow]):
+class BatchOp(SyncOp[rows.SyncedBatch]):
     entity: Literal[EntityName.BATCH]
 
 
-class ServingOp(SyncOp[rows.ServingRow]):
+class ServingOp(SyncOp[rows.SyncedServing]):
     entity: Literal[EntityName.SERVING]
 
 
-class ReminderOp(SyncOp[rows.ReminderRow]):
+class ReminderOp(SyncOp[rows.SyncedReminder]):
     entity: Literal[EntityName.REMINDER]
 
 
@@ -95,12 +95,12 @@ class PushResponse(CamelModel):
 class PullResponse(CamelModel):
     epoch: UUID
     rows: (
-        list[rows.SettingsRow]
-        | list[rows.MemberRow]
-        | list[rows.IngredientRow]
-        | list[rows.BatchRow]
-        | list[rows.ServingRow]
-        | list[rows.ReminderRow]
+        list[rows.SyncedSettings]
+        | list[rows.SyncedMember]
+        | list[rows.SyncedIngredient]
+        | list[rows.SyncedBatch]
+        | list[rows.SyncedServing]
+        | list[rows.SyncedReminder]
     )
     cursor: int
     """The version of the last row: the `since` of the next request."""
