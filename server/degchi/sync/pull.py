@@ -3,11 +3,24 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, Text, bindparam, cast, func, literal, select, true
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.accounts.models import User
 from degchi.sync.entities import ENTITIES, Entity, EntityName
+from degchi.sync.models import Batch, Member, Serving, SyncedModel
 from degchi.sync.schemas import BackupSummary, SyncState
 
 PAGE_SIZE = 500
@@ -67,19 +80,33 @@ async def read_sync_state(session: AsyncSession, user: User) -> SyncState:
     )
 
 
+def _count_rows(
+    model: type[SyncedModel], user_id: UUID, *conditions: ColumnElement[bool]
+) -> ScalarSelect[int]:
+    return select(func.count()).where(model.user_id == user_id, *conditions).scalar_subquery()
+
+
 async def summarize_backup(session: AsyncSession, user_id: UUID) -> BackupSummary:
-    row_count, undeleted_counts = 0, {}
-    for name, entity in ENTITIES.items():
-        model = entity.model
-        result = await session.execute(
-            select(func.count(), func.count(model.deleted_at)).where(model.user_id == user_id)
+    deleted_batch_ids = select(Batch.id).where(
+        Batch.user_id == user_id, Batch.deleted_at.is_not(None)
+    )
+    result = await session.execute(
+        select(
+            _count_rows(Member, user_id, Member.deleted_at.is_(None)),
+            _count_rows(Batch, user_id, Batch.deleted_at.is_(None), Batch.batch_type == "cooked"),
+            _count_rows(
+                Serving,
+                user_id,
+                Serving.deleted_at.is_(None),
+                Serving.batch_id.not_in(deleted_batch_ids),
+            ),
+            *(_count_rows(entity.model, user_id) for entity in ENTITIES.values()),
         )
-        total_count, deleted_count = result.one()
-        row_count += total_count
-        undeleted_counts[name] = total_count - deleted_count
+    )
+    member_count, batch_count, serving_count, *row_counts = result.one()
     return BackupSummary(
-        row_count=row_count,
-        member_count=undeleted_counts[EntityName.MEMBER],
-        batch_count=undeleted_counts[EntityName.BATCH],
-        serving_count=undeleted_counts[EntityName.SERVING],
+        row_count=sum(row_counts),
+        member_count=member_count,
+        batch_count=batch_count,
+        serving_count=serving_count,
     )

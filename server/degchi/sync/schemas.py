@@ -120,7 +120,9 @@ class BackupSummary(CamelModel):
     """Rows of all entities, including deleted ones."""
     member_count: int
     batch_count: int
+    """Cooked batches only."""
     serving_count: int
+    """Leaves out the servings of deleted batches, as the app does."""
 
 
 class SocketCredentials(CamelModel):

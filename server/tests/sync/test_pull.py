@@ -67,3 +67,20 @@ def test_the_summary_counts_a_tombstone_as_a_row_only(client, phone):
     response = client.get("/sync/summary", headers=phone.user.headers)
 
     assert response.json() == {"rowCount": 3, "memberCount": 0, "batchCount": 1, "servingCount": 1}
+
+
+def test_the_summary_does_not_count_a_standalone_batch(client, phone):
+    phone.push(build_op("batch"), build_op("batch", batchType="standalone"))
+
+    response = client.get("/sync/summary", headers=phone.user.headers)
+
+    assert response.json()["batchCount"] == 1
+
+
+def test_the_summary_does_not_count_the_servings_of_a_deleted_batch(client, phone):
+    batch_op = build_op("batch", deletedAt=format_timestamp())
+    phone.push(batch_op, build_op("serving", batchId=batch_op["id"]))
+
+    response = client.get("/sync/summary", headers=phone.user.headers)
+
+    assert response.json()["servingCount"] == 0
