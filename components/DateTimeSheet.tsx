@@ -1,10 +1,8 @@
-import { set } from 'date-fns/set';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { getDayKey, moveToDay } from '../domain/days';
+import { getClockTime, getDayKey, moveToDay, setClockTime } from '../domain/days';
 import { useFormats } from '../hooks/useFormats';
 import { useTodayKey } from '../hooks/useTodayKey';
 import { Button } from './Button';
@@ -12,6 +10,7 @@ import { DividedList } from './DividedList';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useDateTimePicker } from './useDateTimePicker';
 
 interface DateTimeSheetProps {
   isOpen: boolean;
@@ -28,23 +27,18 @@ export function DateTimeSheet({
   onChange,
   ...sheetProps
 }: DateTimeSheetProps): ReactElement {
-  const { DateTimePicker } = useServices();
   const { formatRelativeDay, formatTime } = useFormats();
   const todayKey = useTodayKey();
-  const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
-
-  function applyPickedValue(picked: Date): void {
-    const time = {
-      hours: picked.getHours(),
-      minutes: picked.getMinutes(),
-      seconds: 0,
-      milliseconds: 0,
-    };
-    onChange(
-      pickerMode === 'date' ? moveToDay(value, getDayKey(picked)) : set(value, time).getTime(),
-    );
-    setPickerMode(null);
-  }
+  const dayPicker = useDateTimePicker({
+    mode: 'date',
+    value: new Date(value),
+    onConfirm: picked => onChange(moveToDay(value, getDayKey(picked))),
+  });
+  const timePicker = useDateTimePicker({
+    mode: 'time',
+    value: new Date(value),
+    onConfirm: picked => onChange(setClockTime(value, getClockTime(picked)).getTime()),
+  });
 
   return (
     <Sheet {...sheetProps} footer={<Button label="Done" onPress={sheetProps.onClose} />}>
@@ -54,25 +48,18 @@ export function DateTimeSheet({
           value={formatRelativeDay(getDayKey(value), todayKey)}
           leading={<IconTile icon={Calendar} />}
           hasChevron
-          onPress={() => setPickerMode('date')}
+          onPress={dayPicker.openPicker}
         />
         <ListRow
           title="Time"
           value={formatTime(value)}
           leading={<IconTile icon={Clock} />}
           hasChevron
-          onPress={() => setPickerMode('time')}
+          onPress={timePicker.openPicker}
         />
       </DividedList>
-      {pickerMode && (
-        <DateTimePicker
-          mode={pickerMode}
-          value={new Date(value)}
-          maximumDate={pickerMode === 'date' ? new Date() : undefined}
-          onConfirm={applyPickedValue}
-          onCancel={() => setPickerMode(null)}
-        />
-      )}
+      {dayPicker.pickerElement}
+      {timePicker.pickerElement}
     </Sheet>
   );
 }

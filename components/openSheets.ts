@@ -1,16 +1,13 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-const listeners = new Set<() => void>();
+import { createListenerSet } from '../services/listenerSet';
+
+const listeners = createListenerSet();
 let openSheetCount = 0;
 
 function changeOpenSheetCount(difference: number): void {
   openSheetCount += difference;
-  listeners.forEach(listener => listener());
-}
-
-function subscribeToSheets(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  listeners.notify();
 }
 
 /** Counts the caller as an open sheet while it is mounted. */
@@ -23,5 +20,5 @@ export function useRegisterOpenSheet(): void {
 
 /** For prompts that the user did not ask for, which must not cover a sheet's form. */
 export function useIsAnySheetOpen(): boolean {
-  return useSyncExternalStore(subscribeToSheets, () => openSheetCount > 0);
+  return useSyncExternalStore(listeners.subscribe, () => openSheetCount > 0);
 }

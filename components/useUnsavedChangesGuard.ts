@@ -5,6 +5,8 @@ export interface UnsavedChangesGuard {
   isAsking: boolean;
   /** Call it after a save, before navigating away, so that the screen closes without asking. */
   allowExit: () => void;
+  /** Goes back without asking. */
+  closeScreen: () => void;
   confirmExit: () => void;
   cancelExit: () => void;
 }
@@ -23,10 +25,16 @@ export function useUnsavedChangesGuard(hasChanges: boolean): UnsavedChangesGuard
     }
   });
 
+  function allowExit(): void {
+    isExitAllowed.current = true;
+  }
+
   return {
     isAsking: blockedAction !== null,
-    allowExit: () => {
-      isExitAllowed.current = true;
+    allowExit,
+    closeScreen: () => {
+      allowExit();
+      navigation.goBack();
     },
     confirmExit: () => {
       setBlockedAction(null);

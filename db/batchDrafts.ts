@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { storedDraftSchema, type StoredDraft } from '../domain/draft/storedDraft';
 import type { KeyValueStore } from '../services/keyValueStore';
+import { readJson, writeJson } from '../services/storedJson';
 
 const DRAFT_KEY_PREFIX = 'ledger:batchDraft:';
 
@@ -23,8 +24,8 @@ export async function readBatchDraft(
   keyValueStore: KeyValueStore,
   batchId: string | undefined,
 ): Promise<StoredDraft | null> {
-  const json = await lock.runExclusive(() => keyValueStore.getItem(getDraftKey(batchId)));
-  return json === null ? null : (storedDraftSchema.safeParse(JSON.parse(json)).data ?? null);
+  const draft = await lock.runExclusive(() => readJson(keyValueStore, getDraftKey(batchId)));
+  return storedDraftSchema.safeParse(draft).data ?? null;
 }
 
 /** A null `draft` deletes the stored one. */
@@ -35,8 +36,6 @@ export function writeBatchDraft(
 ): Promise<void> {
   const key = getDraftKey(batchId);
   return lock.runExclusive(() =>
-    draft
-      ? keyValueStore.setMany({ [key]: JSON.stringify(draft) })
-      : keyValueStore.removeMany([key]),
+    draft ? writeJson(keyValueStore, key, draft) : keyValueStore.removeMany([key]),
   );
 }

@@ -9,10 +9,17 @@ import type { Database } from './store';
 
 export const isCookedBatch = and(eq(batches.batchType, 'cooked'), isNull(batches.deletedAt));
 
+export function findBatchIncludingDeleted(
+  database: Database,
+  batchId: string,
+): Promise<StoredBatch | undefined> {
+  return database.select().from(batches).where(eq(batches.id, batchId)).get();
+}
+
 /** Returns null if the batch is deleted or has not arrived. */
 export async function findBatch(database: Database, batchId: string): Promise<StoredBatch | null> {
-  const isMatch = and(eq(batches.id, batchId), isNull(batches.deletedAt));
-  return (await database.select().from(batches).where(isMatch).get()) ?? null;
+  const batch = await findBatchIncludingDeleted(database, batchId);
+  return batch?.deletedAt === null ? batch : null;
 }
 
 export async function requireBatch(database: Database, batchId: string): Promise<StoredBatch> {

@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
-
-import type { Batch, BatchStatus } from '../domain/entities/batch';
+import type { Batch, BatchFields, BatchStatus } from '../domain/entities/batch';
 import type { Ingredient } from '../domain/entities/ingredient';
 import type { Serving } from '../domain/entities/serving';
 import {
@@ -23,17 +21,11 @@ import {
   recomputeRow,
   reviseRow,
 } from '../domain/rowVersions';
-import { requireBatch } from './batchQueries';
+import { findBatchIncludingDeleted, requireBatch } from './batchQueries';
 import { buildCatalogPickRows } from './ingredients';
-import { batches } from './schema';
 import { listBatchServings } from './servingQueries';
 import type { LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
-
-export type BatchFields = Pick<
-  Batch,
-  'dishName' | 'cookedAt' | 'yieldKatori' | 'portionUnit' | 'katoriMl' | 'note' | 'lines'
->;
 
 export interface NewBatch {
   fields: BatchFields;
@@ -121,7 +113,7 @@ export async function deleteBatch(store: LedgerStore, batchId: string): Promise<
 
 export async function restoreBatch(store: LedgerStore, batchId: string): Promise<void> {
   await writeLedger(store, async (transaction, now) => {
-    const batch = await transaction.select().from(batches).where(eq(batches.id, batchId)).get();
+    const batch = await findBatchIncludingDeleted(transaction, batchId);
     return { batch: [markRestored(requireRow(batch), now)] };
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Corrections } from '../domain/lines/parsedLine';
+import { readJson, writeJson } from '../services/storedJson';
 import type { LedgerStore } from './store';
 
 const CORRECTIONS_KEY = 'ledger:corrections';
@@ -15,7 +16,7 @@ export interface Correction {
 }
 
 async function readEntries({ keyValueStore }: LedgerStore): Promise<[string, string][]> {
-  return entriesSchema.parse(JSON.parse((await keyValueStore.getItem(CORRECTIONS_KEY)) ?? '[]'));
+  return entriesSchema.parse((await readJson(keyValueStore, CORRECTIONS_KEY)) ?? []);
 }
 
 export async function readCorrections(store: LedgerStore): Promise<Corrections> {
@@ -34,7 +35,7 @@ export async function saveCorrection(
   await store.runTransaction(async () => {
     const otherEntries = (await readEntries(store)).filter(([key]) => key !== phrase);
     const entries = [...otherEntries, [phrase, ingredientId]].slice(-MAX_CORRECTION_COUNT);
-    await store.keyValueStore.setMany({ [CORRECTIONS_KEY]: JSON.stringify(entries) });
+    await writeJson(store.keyValueStore, CORRECTIONS_KEY, entries);
   });
   store.notifyChange('local');
 }

@@ -1,10 +1,11 @@
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { desc, inArray, isNull } from 'drizzle-orm';
 
 import type { RowFields } from '../domain/entities/fields';
 import type { Ingredient } from '../domain/entities/ingredient';
 import { requireRow } from '../domain/ledgerRules';
 import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
 import type { HouseholdUnit } from '../domain/units';
+import { isUndeletedRow } from './conditions';
 import { batches, ingredients } from './schema';
 import type { Database, LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
@@ -59,11 +60,14 @@ export async function listIngredientsByLastUse(database: Database): Promise<Used
   const lastUsedTimes = await getLastUsedTimes(database);
   return (await listIngredients(database))
     .map(ingredient => ({ ...ingredient, lastUsedAt: lastUsedTimes.get(ingredient.id) ?? null }))
-    .sort((a, b) => (b.lastUsedAt ?? b.updatedAt) - (a.lastUsedAt ?? a.updatedAt));
+    .sort(
+      (first, second) =>
+        (second.lastUsedAt ?? second.updatedAt) - (first.lastUsedAt ?? first.updatedAt),
+    );
 }
 
 async function requireIngredient(database: Database, ingredientId: string): Promise<Ingredient> {
-  const isMatch = and(eq(ingredients.id, ingredientId), isNull(ingredients.deletedAt));
+  const isMatch = isUndeletedRow(ingredients, ingredientId);
   return requireRow(await database.select().from(ingredients).where(isMatch).get());
 }
 

@@ -1,10 +1,11 @@
-import { and, eq, isNull, max } from 'drizzle-orm';
+import { max } from 'drizzle-orm';
 
 import { getDayKey } from '../domain/days';
 import type { Member, MemberFields } from '../domain/entities/member';
 import { requireRow } from '../domain/ledgerRules';
 import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
 import { archiveTargets } from '../domain/targets';
+import { isUndeletedRow } from './conditions';
 import { members } from './schema';
 import type { Database, LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
@@ -15,7 +16,7 @@ export function listMembers(database: Database): Promise<Member[]> {
 }
 
 async function requireMember(database: Database, memberId: string): Promise<Member> {
-  const isMatch = and(eq(members.id, memberId), isNull(members.deletedAt));
+  const isMatch = isUndeletedRow(members, memberId);
   return requireRow(await database.select().from(members).where(isMatch).get());
 }
 

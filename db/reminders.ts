@@ -1,9 +1,10 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 
 import type { RowFields } from '../domain/entities/fields';
 import type { Reminder } from '../domain/entities/reminder';
 import { requireRow } from '../domain/ledgerRules';
 import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import { isUndeletedRow } from './conditions';
 import { reminders } from './schema';
 import type { Database, LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
@@ -24,7 +25,7 @@ export function listReminders(database: Database): Promise<Reminder[]> {
 }
 
 async function requireReminder(database: Database, reminderId: string): Promise<Reminder> {
-  const isMatch = and(eq(reminders.id, reminderId), isNull(reminders.deletedAt));
+  const isMatch = isUndeletedRow(reminders, reminderId);
   return requireRow(await database.select().from(reminders).where(isMatch).get());
 }
 

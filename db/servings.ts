@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
 import { groupBy, sumBy } from '../domain/collections';
 import type { Batch, StoredBatch } from '../domain/entities/batch';
-import type { Serving } from '../domain/entities/serving';
+import type { Portion, Serving } from '../domain/entities/serving';
 import {
   assertEnoughRemains,
   assertNotAfterToday,
@@ -13,14 +13,12 @@ import {
 } from '../domain/ledgerRules';
 import { getPortionNutrients, scaleNutrients } from '../domain/nutrition';
 import { createRow, markDeleted, markRestored, reviseRow } from '../domain/rowVersions';
-import { requireBatch } from './batchQueries';
+import { findBatchIncludingDeleted, requireBatch } from './batchQueries';
 import { batches, servings } from './schema';
 import { findServing, listServingsWhere } from './servingQueries';
 import { resizeStandaloneBatch } from './standaloneFoods';
 import type { LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
-
-export type Portion = Pick<Serving, 'batchId' | 'memberId' | 'katoris'>;
 
 interface ServingTime {
   servedAt: number;
@@ -55,21 +53,21 @@ function applyServingTime(
 /** Saves every portion of `meal` or none. Returns the new servings' IDs. */
 export async function logMeal(store: LedgerStore, meal: Meal): Promise<string[]> {
   const writtenRows = await writeLedger(store, async (transaction, now) => {
-    const rows = { batch: [] as Batch[], serving: [] as Serving[] };
-    for (const batchId of new Set(meal.portions.map(portion => portion.batchId))) {
+    const movedBatches: Batch[] = [];
+    const newServings: Serving[] = [];
+    for (const [batchId, portions] of groupBy(meal.portions, portion => portion.batchId)) {
       const batch = await requireBatch(transaction, batchId);
-      const portions = meal.portions.filter(portion => portion.batchId === batchId);
-      const totalKatoris = portions.reduce((sum, portion) => sum + portion.katoris, 0);
+      const totalKatoris = sumBy(portions, portion => portion.katoris);
       assertNotClosed(batch);
       assertEnoughRemains(batch, totalKatoris);
-      rows.batch.push(...applyServingTime(batch, meal, now));
+      movedBatches.push(...applyServingTime(batch, meal, now));
       for (const portion of portions) {
         const nutrients = getPortionNutrients(batch, portion.katoris);
         const fields = { ...portion, ...nutrients, servedAt: meal.servedAt };
-        rows.serving.push(createRow(store.generateId(), fields, now));
+        newServings.push(createRow(store.generateId(), fields, now));
       }
     }
-    return rows;
+    return { batch: movedBatches, serving: newServings };
   });
   return writtenRows.serving.map(serving => serving.id);
 }
@@ -128,11 +126,7 @@ export async function restoreServing(store: LedgerStore, servingId: string): Pro
     }
     const restoredServings = [markRestored(serving, now)];
     // A standalone batch is deleted with its last serving, so this includes deleted batches.
-    const batch = await transaction
-      .select()
-      .from(batches)
-      .where(eq(batches.id, serving.batchId))
-      .get();
+    const batch = await findBatchIncludingDeleted(transaction, serving.batchId);
     if (batch?.batchType === 'standalone') {
       return {
         batch: [resizeStandaloneBatch(batch, serving.katoris, now)],

@@ -5,7 +5,7 @@ import { buildSettingsRow, type SettingsChanges } from './settings';
 import type { LedgerStore } from './store';
 import { writeLedger } from './writeLedger';
 
-export const DEFAULT_MEMBER: MemberFields = { name: 'Me', ...NO_TARGETS };
+const DEFAULT_MEMBER: MemberFields = { name: 'Me', ...NO_TARGETS };
 
 /** What the user entered in Setup. Whatever was skipped is absent. */
 export interface SetupValues {

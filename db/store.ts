@@ -3,6 +3,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 
 import type { KeyValueStore } from '../services/keyValueStore';
+import { createListenerSet } from '../services/listenerSet';
 import type { Services } from '../services/services';
 import type { SqlExecutor } from '../services/sqlExecutor';
 import { migrateDatabase } from './migrate';
@@ -55,7 +56,7 @@ export async function openLedgerStore(
   await executor.execute('PRAGMA secure_delete = ON', []);
 
   const lock = new Mutex();
-  const listeners = new Set<(origin: ChangeOrigin) => void>();
+  const listeners = createListenerSet<ChangeOrigin>();
   const unlockedDatabase = createDatabase((sql, params) => executor.execute(sql, params));
 
   return {
@@ -68,10 +69,7 @@ export async function openLedgerStore(
     generateId: services.generateId,
     getNow,
     getDeviceRegion: () => services.deviceLocale.getRegion(),
-    notifyChange: origin => listeners.forEach(listener => listener(origin)),
-    subscribeToChanges: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    notifyChange: listeners.notify,
+    subscribeToChanges: listeners.subscribe,
   };
 }

@@ -1,17 +1,17 @@
 import type { Connectivity } from '../services/connectivity';
+import { createListenerSet } from '../services/listenerSet';
 
 export class FakeConnectivity implements Connectivity {
   private isOnline = true;
-  private readonly listeners = new Set<(isOnline: boolean) => void>();
+  private readonly listeners = createListenerSet<boolean>();
 
   subscribe = (listener: (isOnline: boolean) => void): (() => void) => {
-    this.listeners.add(listener);
     listener(this.isOnline);
-    return () => this.listeners.delete(listener);
+    return this.listeners.subscribe(listener);
   };
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
-    this.listeners.forEach(listener => listener(isOnline));
+    this.listeners.notify(isOnline);
   }
 }

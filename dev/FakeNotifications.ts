@@ -1,3 +1,4 @@
+import { createListenerSet } from '../services/listenerSet';
 import type {
   NotificationPermission,
   Notifications,
@@ -20,7 +21,7 @@ export class FakeNotifications implements Notifications {
     settingsOpenCount: 0,
   };
   onStateChange?: (state: NotificationState) => void;
-  private readonly pressListeners = new Set<() => void>();
+  private readonly pressListeners = createListenerSet();
 
   getPermission = async (): Promise<NotificationPermission> => this.state.permission;
 
@@ -46,13 +47,10 @@ export class FakeNotifications implements Notifications {
     this.setState({ triggers: this.state.triggers.filter(({ id }) => !triggerIds.includes(id)) });
   };
 
-  subscribeToPresses = (listener: () => void): (() => void) => {
-    this.pressListeners.add(listener);
-    return () => this.pressListeners.delete(listener);
-  };
+  subscribeToPresses = this.pressListeners.subscribe;
 
   pressNotification(): void {
-    this.pressListeners.forEach(listener => listener());
+    this.pressListeners.notify();
   }
 
   setState(changes: Partial<NotificationState>): void {

@@ -49,3 +49,14 @@ export function moveToDay(time: number, dayKey: DayKey): number {
   const date = { year: day.getFullYear(), month: day.getMonth(), date: day.getDate() };
   return set(time, date).getTime();
 }
+
+/** Returns the local time of day as HH:mm. */
+export function getClockTime(time: number | Date): string {
+  return lightFormat(time, 'HH:mm');
+}
+
+/** Returns `day` at the local `clockTime` (HH:mm). */
+export function setClockTime(day: number | Date, clockTime: string): Date {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
+}

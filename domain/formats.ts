@@ -29,6 +29,11 @@ export function pluralizeNoun(count: number, noun: string): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
+/** "1 pot", "3 pots". For counts that stay below 1,000, since it does not group digits. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${pluralizeNoun(count, noun)}`;
+}
+
 /**
  * An `Intl.DateTimeFormat` keeps the time zone in which it was created, so it only supplies the
  * locale's conventions here, and date-fns formats in the current zone.

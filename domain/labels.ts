@@ -1,6 +1,6 @@
 import type { PortionUnit } from './entities/batch';
 import type { Member } from './entities/member';
-import { type Formats, pluralizeNoun } from './formats';
+import { formatCount, type Formats } from './formats';
 import type { NutrientName } from './nutrition';
 
 export const nutrientLabels: Record<NutrientName, string> = {
@@ -39,7 +39,5 @@ export function describeServedPortions(count: number, unit: PortionUnit, formats
 
 /** "Log 6 servings", or "Log serving" while there are none. */
 export function formatLogLabel(servingCount: number): string {
-  return servingCount === 0
-    ? 'Log serving'
-    : `Log ${servingCount} ${pluralizeNoun(servingCount, 'serving')}`;
+  return servingCount === 0 ? 'Log serving' : `Log ${formatCount(servingCount, 'serving')}`;
 }

@@ -1,6 +1,6 @@
 import { sumBy } from './collections';
 import { portionCountSchema, portionUnits, type StoredBatch } from './entities/batch';
-import type { Serving } from './entities/serving';
+import type { Portion, Serving } from './entities/serving';
 import type { Formats } from './formats';
 import { getPortionNutrients, sumNutrients, type Nutrients } from './nutrition';
 
@@ -29,10 +29,7 @@ export function hasInvalidCount({ counts }: MealDish): boolean {
 }
 
 /** Leaves out counts that are 0 or invalid. */
-export function listDishPortions({
-  batch,
-  counts,
-}: MealDish): Pick<Serving, 'batchId' | 'memberId' | 'katoris'>[] {
+export function listDishPortions({ batch, counts }: MealDish): Portion[] {
   return Object.entries(counts).flatMap(([memberKey, katoris]) =>
     isPortionCount(katoris)
       ? [{ batchId: batch.id, memberId: toMemberId(memberKey), katoris }]

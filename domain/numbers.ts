@@ -8,6 +8,10 @@ const COMMA_GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d+)?$/;
 const POINT_GROUPED = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 const SPACE_GROUPED = /^[1-9]\d{0,2}([\s'’]\d{3})+([.,]\d+)?$/;
 
+export function toAsciiDigits(text: string): string {
+  return text.replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
 function isGroupSeparator(separator: string, locale: string): boolean {
   return (1_000_000).toLocaleString(locale).includes(separator);
 }
@@ -26,10 +30,7 @@ function removeGrouping(text: string, locale: string): string {
 
 /** Parses a non-negative number with either decimal separator. Returns null for any other text. */
 export function parseNumber(text: string, locale: string): number | null {
-  const asciiText = text
-    .trim()
-    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
-  const decimalText = removeGrouping(asciiText, locale);
+  const decimalText = removeGrouping(toAsciiDigits(text.trim()), locale);
   const value = Number(decimalText.replace(',', '.'));
   return DECIMAL.test(decimalText) && Number.isFinite(value) ? value : null;
 }

@@ -1,10 +1,10 @@
+import { sumBy } from './collections';
 import type { Batch, BatchIngredient } from './entities/batch';
 import type { NutrientsPer100 } from './entities/ingredient';
 
 export const macroNames = ['protein', 'carbs', 'fat'] as const;
 export const nutrientNames = ['kcal', ...macroNames] as const;
 
-export type MacroName = (typeof macroNames)[number];
 export type NutrientName = (typeof nutrientNames)[number];
 export type Nutrients = Record<NutrientName, number>;
 export type BatchTotals = Pick<Batch, 'totalKcal' | 'totalProtein' | 'totalCarbs' | 'totalFat'>;
@@ -22,7 +22,7 @@ function createNutrients(getValue: (name: NutrientName) => number): Nutrients {
 }
 
 export function sumNutrients(items: readonly Nutrients[]): Nutrients {
-  return createNutrients(name => items.reduce((sum, item) => sum + item[name], 0));
+  return createNutrients(name => sumBy(items, item => item[name]));
 }
 
 export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {

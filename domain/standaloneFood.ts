@@ -2,7 +2,13 @@ import type { Batch, BatchIngredient } from './entities/batch';
 import { RuleViolationError } from './ledgerRules';
 import { limits } from './limits';
 import { scaleLine } from './lines/scaleLine';
-import { getPortionNutrients, scaleNutrients, toBatchTotals, type Nutrients } from './nutrition';
+import {
+  getPortionNutrients,
+  scaleNutrients,
+  toBatchTotals,
+  type BatchTotals,
+  type Nutrients,
+} from './nutrition';
 
 /** One person's portion of something that was not served from a cooked batch. */
 export interface StandaloneFood {
@@ -12,10 +18,7 @@ export interface StandaloneFood {
   line: BatchIngredient | null;
 }
 
-type FoodFields = Pick<
-  Batch,
-  'dishName' | 'yieldKatori' | 'lines' | 'totalKcal' | 'totalProtein' | 'totalCarbs' | 'totalFat'
->;
+type FoodFields = Pick<Batch, 'dishName' | 'yieldKatori' | 'lines'> & BatchTotals;
 
 /** Returns the fields of a standalone batch that holds `portionCount` portions of `food`. */
 export function toFoodFields(food: StandaloneFood, portionCount: number): FoodFields {

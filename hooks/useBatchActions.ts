@@ -1,10 +1,9 @@
 import { showToast, showUndoToast } from '../components/toast';
 import { deleteBatch, restoreBatch, setBatchStatus } from '../db/batches';
-import type { Batch } from '../domain/entities/batch';
+import type { Batch, ClosedStatus } from '../domain/entities/batch';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
 
 type NamedBatch = Pick<Batch, 'id' | 'dishName'>;
-type ClosedStatus = 'finished' | 'discarded';
 
 /** Marks a batch finished or discarded, and confirms with a toast that offers Undo. */
 export function useCloseBatch(): (batch: NamedBatch, status: ClosedStatus) => void {

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { createBatch, updateBatch, type BatchEdit, type NewBatch } from '../db/batches';
-import { findBatch, listCookedBatches, listOpenBatches } from '../db/batchQueries';
-import { getDayRange, type DayKey } from '../domain/days';
+import { findBatch } from '../db/batchQueries';
 import type { StoredBatch } from '../domain/entities/batch';
 import { cacheKeys } from './cacheKeys';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
@@ -10,17 +9,6 @@ import { useLedgerQuery } from './useLedgerQuery';
 
 export function useBatch(batchId: string): UseQueryResult<StoredBatch | null> {
   return useLedgerQuery(cacheKeys.batch(batchId), database => findBatch(database, batchId));
-}
-
-export function useOpenBatches(): UseQueryResult<StoredBatch[]> {
-  return useLedgerQuery(cacheKeys.openBatches, listOpenBatches);
-}
-
-export function useDayBatches(dayKey: DayKey): UseQueryResult<StoredBatch[]> {
-  const range = getDayRange(dayKey);
-  return useLedgerQuery(cacheKeys.cookedBatches(range), database =>
-    listCookedBatches(database, range),
-  );
 }
 
 export function useCreateBatch(): LedgerMutation<NewBatch, string> {

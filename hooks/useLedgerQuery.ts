@@ -1,4 +1,9 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useLedgerStore } from '../contexts/LedgerContext';
 import type { Database } from '../db/store';
@@ -6,7 +11,8 @@ import type { Database } from '../db/store';
 export function useLedgerQuery<Result>(
   queryKey: QueryKey,
   readResult: (database: Database) => Promise<Result>,
+  options: Pick<UseQueryOptions<Result>, 'gcTime' | 'placeholderData' | 'subscribed'> = {},
 ): UseQueryResult<Result> {
   const { database } = useLedgerStore();
-  return useQuery({ queryKey, queryFn: () => readResult(database) });
+  return useQuery({ queryKey, queryFn: () => readResult(database), ...options });
 }

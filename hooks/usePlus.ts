@@ -45,8 +45,8 @@ export function usePurchasePlus(): SessionMutation<Account, PurchaseOutcome> {
   return useSessionMutation((session, account) => session.entitlements.purchasePlus(account));
 }
 
-export function useRestorePurchases(): SessionMutation<Account, EntitlementStatus> {
-  return useSessionMutation((session, account) => session.entitlements.restorePurchases(account));
+export function useRestorePlus(): SessionMutation<Account, EntitlementStatus> {
+  return useSessionMutation((session, account) => session.entitlements.restorePlus(account));
 }
 
 export function useClearUpgradePrompt(): SessionMutation {

@@ -1,10 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { showToast, showUndoToast } from '../components/toast';
-import { useLedgerStore } from '../contexts/LedgerContext';
 import { findBatch } from '../db/batchQueries';
 import { listServableBatches, type ServableBatch } from '../db/overviews';
-import { findServing, listBatchServings, listServings } from '../db/servingQueries';
+import { findServing, listBatchServings } from '../db/servingQueries';
 import {
   deleteServings,
   logMeal,
@@ -13,10 +12,10 @@ import {
   type Meal,
   type ServingEdit,
 } from '../db/servings';
-import { getDayKey, getDayRange, type DayKey } from '../domain/days';
+import { getDayKey } from '../domain/days';
 import type { StoredBatch } from '../domain/entities/batch';
 import type { ServingWithDish } from '../domain/entities/serving';
-import { pluralizeNoun } from '../domain/formats';
+import { formatCount } from '../domain/formats';
 import { cacheKeys } from './cacheKeys';
 import { useFormats } from './useFormats';
 import { useLedgerMutation, type LedgerMutation } from './useLedgerMutation';
@@ -33,11 +32,6 @@ export function useServingWithBatch(
   });
 }
 
-export function useDayServings(dayKey: DayKey): UseQueryResult<ServingWithDish[]> {
-  const range = getDayRange(dayKey);
-  return useLedgerQuery(cacheKeys.servings(range), database => listServings(database, range));
-}
-
 export function useBatchServings(batchId: string): UseQueryResult<ServingWithDish[]> {
   return useLedgerQuery(cacheKeys.batchServings(batchId), database =>
     listBatchServings(database, batchId),
@@ -45,10 +39,7 @@ export function useBatchServings(batchId: string): UseQueryResult<ServingWithDis
 }
 
 export function useServableBatches(): UseQueryResult<ServableBatch[]> {
-  const { database } = useLedgerStore();
-  return useQuery({
-    queryKey: cacheKeys.servableBatches,
-    queryFn: () => listServableBatches(database),
+  return useLedgerQuery(cacheKeys.servableBatches, listServableBatches, {
     // The form starts from its first result, which must not be a previous visit's.
     gcTime: 0,
   });
@@ -62,8 +53,8 @@ export function useLoggedToast(): (servingIds: string[], meal: { servedAt: numbe
   return (servingIds, { servedAt }) => {
     const dayKey = getDayKey(servedAt);
     const daySuffix = dayKey === todayKey ? '' : ` for ${formats.formatShortDate(dayKey)}`;
-    const servingCount = `${servingIds.length} ${pluralizeNoun(servingIds.length, 'serving')}`;
-    showUndoToast(`Logged ${servingCount}${daySuffix}`, () => undoServings(servingIds));
+    const countText = formatCount(servingIds.length, 'serving');
+    showUndoToast(`Logged ${countText}${daySuffix}`, () => undoServings(servingIds));
   };
 }
 

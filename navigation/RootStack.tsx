@@ -73,7 +73,7 @@ export function RootStack(): ReactElement {
       )}
       {stage === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
       {stage === 'restore' && <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />}
-      {/* The key closes these screens when the stage changes. The first one opens the setup stage. */}
+      {/* The key closes these when the stage changes. Setup is first: the setup stage starts on it. */}
       <Stack.Group navigationKey={stage}>
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

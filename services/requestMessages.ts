@@ -1,4 +1,4 @@
-import { pluralizeNoun } from '../domain/formats';
+import { formatCount } from '../domain/formats';
 import { type FailureCode, getFailureCode, getRetryAfterSeconds } from './api/requestFailure';
 
 const SERVER_FAILURE = 'Something went wrong on our side. Try again in a moment.';
@@ -21,9 +21,7 @@ const MESSAGES: Partial<Record<FailureCode, string>> = {
 function describeDuration(seconds: number): string {
   const minuteCount = Math.ceil(seconds / 60);
   const hourCount = Math.ceil(minuteCount / 60);
-  return minuteCount <= 90
-    ? `${minuteCount} ${pluralizeNoun(minuteCount, 'minute')}`
-    : `${hourCount} hours`;
+  return minuteCount <= 90 ? formatCount(minuteCount, 'minute') : `${hourCount} hours`;
 }
 
 /** Words the failure of a request, or of the local steps around it, for the user. */

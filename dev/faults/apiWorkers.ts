@@ -6,7 +6,7 @@ import { rm } from 'node:fs/promises';
 import { findFreePort, LOOPBACK_ADDRESS } from './findFreePort';
 import { waitUntil } from './waitUntil';
 
-export const WORKER_COUNT = 2;
+const WORKER_COUNT = 2;
 
 export interface ApiWorkers extends AsyncDisposable {
   url: string;

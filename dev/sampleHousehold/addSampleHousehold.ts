@@ -5,6 +5,7 @@ import { createBatch, type NewBatch, setBatchStatus } from '../../db/batches';
 import { createMember } from '../../db/members';
 import { logMeal } from '../../db/servings';
 import type { LedgerStore } from '../../db/store';
+import { sumBy } from '../../domain/collections';
 import { DEFAULT_KATORI_ML } from '../../domain/entities/settings';
 import { createBatchIngredient } from '../../domain/lines/batchIngredient';
 import { bundledIngredientSource } from '../../services/ingredientSource';
@@ -98,7 +99,7 @@ async function addMeal(store: LedgerStore, memberIds: string[], meal: SampleMeal
     .filter(({ katoris }) => katoris > 0);
   await logMeal(store, { servedAt, portions });
 
-  const servedKatoris = portions.reduce((sum, { katoris }) => sum + katoris, 0);
+  const servedKatoris = sumBy(portions, portion => portion.katoris);
   const isStillInKitchen = daysAgo === 0 || (daysAgo === 2 && dishName === 'Rajma');
   if (servedKatoris < yieldKatori && !isStillInKitchen) {
     await setBatchStatus(store, { batchId, status: daysAgo % 2 ? 'discarded' : 'finished' });

@@ -3,7 +3,7 @@ import type { HouseholdUnit } from '../../domain/units';
 
 export type RecipeLine = [catalogId: string, quantity: number, unit: HouseholdUnit | 'g' | 'ml'];
 
-export interface Recipe {
+export interface SampleRecipe {
   portionUnit: PortionUnit;
   yieldKatori: number;
   /** What each member usually takes, in member order. */
@@ -111,6 +111,6 @@ export const recipes = {
       ['ghee', 2, 'tsp'],
     ],
   },
-} satisfies Record<string, Recipe>;
+} satisfies Record<string, SampleRecipe>;
 
 export type DishName = keyof typeof recipes;

@@ -1,4 +1,4 @@
-import { batchSchema, type Batch, type StoredBatch } from '../entities/batch';
+import { batchSchema, type BatchFields, type StoredBatch } from '../entities/batch';
 import type { Formats } from '../formats';
 import { describeServedPortions } from '../labels';
 import { limits } from '../limits';
@@ -16,10 +16,7 @@ export type DraftField = (typeof draftFields)[number];
 
 export interface DraftValidation {
   /** Null while any field has an error. */
-  fields: Pick<
-    Batch,
-    'dishName' | 'cookedAt' | 'yieldKatori' | 'portionUnit' | 'katoriMl' | 'note' | 'lines'
-  > | null;
+  fields: BatchFields | null;
   errors: Record<DraftField, string | undefined>;
 }
 

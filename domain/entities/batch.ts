@@ -53,7 +53,14 @@ export const batchSchema = syncedRowSchema.extend({
 export type BatchIngredient = z.infer<typeof batchIngredientSchema>;
 export type Batch = z.infer<typeof batchSchema>;
 export type BatchStatus = Batch['status'];
+export type ClosedStatus = Exclude<BatchStatus, 'open'>;
 export type PortionUnit = Batch['portionUnit'];
+
+/** The fields of a batch that the editor supplies. */
+export type BatchFields = Pick<
+  Batch,
+  'dishName' | 'cookedAt' | 'yieldKatori' | 'portionUnit' | 'katoriMl' | 'note' | 'lines'
+>;
 
 /** A batch with the columns that the write path derives on the device. */
 export interface StoredBatch extends Batch {

@@ -18,5 +18,7 @@ export const servingSchema = syncedRowSchema.extend({
 
 export type Serving = z.infer<typeof servingSchema>;
 
+export type Portion = Pick<Serving, 'batchId' | 'memberId' | 'katoris'>;
+
 export interface ServingWithDish
   extends Serving, Pick<StoredBatch, 'dishName' | 'portionUnit' | 'batchType'> {}

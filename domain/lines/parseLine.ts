@@ -41,7 +41,7 @@ function interpretReading(text: string, reading: Reading, context: ParseContext)
   );
 }
 
-function countDoubts({ unsure, ingredient }: ParsedLine): number {
+function countUnsureParts({ unsure, ingredient }: ParsedLine): number {
   return Object.keys(unsure).length + (ingredient ? 0 : 1);
 }
 
@@ -55,7 +55,7 @@ export function parseLine(text: string, context: ParseContext): ParsedLine {
       break;
     }
     const line = interpretReading(text.trim(), reading, context);
-    bestLine = countDoubts(line) < countDoubts(bestLine) ? line : bestLine;
+    bestLine = countUnsureParts(line) < countUnsureParts(bestLine) ? line : bestLine;
   }
   return bestLine;
 }

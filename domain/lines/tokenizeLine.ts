@@ -1,8 +1,8 @@
+import { toAsciiDigits } from '../numbers';
 import { applyRewrites, type Rewrite } from '../search/rewrites';
 import { normalizeText } from '../text';
 import { numberPhrases } from './vocabulary/numberWords';
 
-const DEVANAGARI_ZERO = 0x0966;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
 const BULLET = /^(?:[^\p{L}\p{N}.(]|\.(?!\d))+/u;
 const NUMBERING = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d))\s*/;
@@ -33,8 +33,7 @@ const PHRASE_REWRITES = numberPhrases.map(([pattern, replacement]): Rewrite => [
 /** Splits a typed line into normalised tokens, without its bullet or list number. */
 export function tokenizeLine(line: string): string[] {
   // The space keeps "2½" from becoming "21⁄2" when it is normalised.
-  const text = normalizeText(line.replace(VULGAR_FRACTION, ' $&'))
-    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+  const text = toAsciiDigits(normalizeText(line.replace(VULGAR_FRACTION, ' $&')))
     .replace(BULLET, '')
     .replace(NUMBERING, '');
   const tokens = applyRewrites(text, PUNCTUATION_REWRITES).match(TOKEN) ?? [];

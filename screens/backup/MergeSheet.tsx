@@ -54,7 +54,7 @@ export function MergeSheet({ isOpen, onClose }: MergeSheetProps): ReactElement |
   const { backup, isBackupEmpty } = mergeQuestion;
   const { title, combine, useBackup } = isBackupEmpty ? WITHOUT_BACKUP : WITH_BACKUP;
   const errorMessage = merge.error && describeRequestError(merge.error);
-  const formatCount = (count: number, noun: string): string =>
+  const formatTotal = (count: number, noun: string): string =>
     `${formatInteger(count)} ${pluralizeNoun(count, noun)}`;
 
   if (isConfirmingErase) {
@@ -78,7 +78,7 @@ export function MergeSheet({ isOpen, onClose }: MergeSheetProps): ReactElement |
       <Typography color="foreground-muted">
         {isBackupEmpty
           ? 'It was last synced with a different account. Nothing is uploaded until you choose.'
-          : `It holds ${formatCount(backup.memberCount, 'member')}, ${formatCount(backup.batchCount, 'pot')} and ${formatCount(backup.servingCount, 'serving')}. This phone has entries of its own.`}
+          : `It holds ${formatTotal(backup.memberCount, 'member')}, ${formatTotal(backup.batchCount, 'pot')} and ${formatTotal(backup.servingCount, 'serving')}. This phone has entries of its own.`}
       </Typography>
       <DividedList>
         <ListRow

@@ -9,7 +9,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { IconGlyph } from '../../components/Icon';
 import type { Tone } from '../../components/tones';
 import { getDayKey } from '../../domain/days';
-import { type Formats, pluralizeNoun } from '../../domain/formats';
+import { formatCount, pluralizeNoun, type Formats } from '../../domain/formats';
 import type { SyncStatus } from '../../services/sync/syncStatus';
 
 const MINUTE_MS = 60_000;
@@ -40,7 +40,7 @@ function describeSyncTime(time: number, now: number, formats: Formats): string {
     return 'just now';
   }
   if (minuteCount < 60) {
-    return `${minuteCount} ${pluralizeNoun(minuteCount, 'minute')} ago`;
+    return `${formatCount(minuteCount, 'minute')} ago`;
   }
   const dayKey = getDayKey(time);
   return dayKey === getDayKey(now)

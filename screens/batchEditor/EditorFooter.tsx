@@ -4,7 +4,7 @@ import { NutritionFooter } from '../../components/NutritionFooter';
 import { Typography } from '../../components/Typography';
 import { isResolvedLine } from '../../domain/draft/draftLine';
 import { getDraftYield } from '../../domain/draft/draftYield';
-import { pluralizeNoun } from '../../domain/formats';
+import { formatCount } from '../../domain/formats';
 import { scaleNutrients, sumLineNutrients } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';
 import type { DraftProps } from './useBatchDraft';
@@ -42,7 +42,7 @@ export function EditorFooter({
     >
       {flaggedCount > 0 && (
         <Typography variant="captionBold" color="warning" className="-mb-1">
-          {`${flaggedCount} ${pluralizeNoun(flaggedCount, 'ingredient')} not counted yet`}
+          {`${formatCount(flaggedCount, 'ingredient')} not counted yet`}
         </Typography>
       )}
     </NutritionFooter>

@@ -5,7 +5,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useServices } from '../../contexts/ServicesContext';
 import { appendLines, getListError } from '../../domain/draft/appendLines';
-import { pluralizeNoun } from '../../domain/formats';
+import { formatCount, pluralizeNoun } from '../../domain/formats';
 import { type ParsedList, parseList } from '../../domain/lines/parseList';
 import type { DraftProps } from './useBatchDraft';
 
@@ -18,7 +18,7 @@ function describeList(list: ParsedList): string {
   const flaggedCount = list.lines.filter(line => line.needsReview).length;
   const headings = list.headings.map(heading => `“${heading}”`).join(', ');
   return [
-    `${list.lines.length} ${pluralizeNoun(list.lines.length, 'ingredient')} found.`,
+    `${formatCount(list.lines.length, 'ingredient')} found.`,
     flaggedCount > 0 && `${flaggedCount} will need a quick check.`,
     headings && `Skipping the ${pluralizeNoun(list.headings.length, 'heading')} ${headings}.`,
   ]

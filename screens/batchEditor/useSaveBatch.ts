@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import type { BatchFields } from '../../db/batches';
-import type { StoredBatch } from '../../domain/entities/batch';
+import type { BatchFields, StoredBatch } from '../../domain/entities/batch';
 import type { Ingredient } from '../../domain/entities/ingredient';
 import { hasOutdatedServings } from '../../domain/portions';
 import type { IngredientIndex } from '../../domain/search/ingredientIndex';

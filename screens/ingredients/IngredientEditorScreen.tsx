@@ -35,12 +35,7 @@ export function IngredientEditorScreen({
   const creation = useCreateIngredient();
   const update = useUpdateIngredient();
   const createOnce = useSingleSave(creation, (_, { id }) => returnIngredient(id));
-  const updateOnce = useSingleSave(update, closeScreen);
-
-  function closeScreen(): void {
-    guard.allowExit();
-    navigation.goBack();
-  }
+  const updateOnce = useSingleSave(update, guard.closeScreen);
 
   function returnIngredient(id: string): void {
     guard.allowExit();
@@ -88,7 +83,9 @@ export function IngredientEditorScreen({
         onSubmit={saveIngredient}
       />
       <UnitWeightFields form={form} unitGrams={ingredient?.unitGrams ?? {}} />
-      {ingredient && <DeleteIngredientButton ingredient={ingredient} onDeleted={closeScreen} />}
+      {ingredient && (
+        <DeleteIngredientButton ingredient={ingredient} onDeleted={guard.closeScreen} />
+      )}
       <UnsavedChangesSheet guard={guard} />
     </Screen>
   );

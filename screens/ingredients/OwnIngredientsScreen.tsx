@@ -18,7 +18,9 @@ const nameCollator = new Intl.Collator();
 function listOwnSections(index: IngredientIndex, query: string): IngredientSection[] {
   const options = index.search(query, Infinity).filter(option => option.isOwn);
   if (query.trim() === '') {
-    options.sort((a, b) => nameCollator.compare(a.ingredient.name, b.ingredient.name));
+    options.sort((first, second) =>
+      nameCollator.compare(first.ingredient.name, second.ingredient.name),
+    );
   }
   return [
     { title: 'Added by you', options: options.filter(({ food }) => food === null) },

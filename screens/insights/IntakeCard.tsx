@@ -7,7 +7,7 @@ import { NutritionSummary } from '../../components/NutritionSummary';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Member } from '../../domain/entities/member';
 import type { ServingWithDish } from '../../domain/entities/serving';
-import { pluralizeNoun } from '../../domain/formats';
+import { formatCount } from '../../domain/formats';
 import { averageCompletedDays, sumIntakeByDay } from '../../domain/intakeInsights';
 import { nutrientLabels } from '../../domain/labels';
 import { nutrientNames, sumNutrients, type NutrientName } from '../../domain/nutrition';
@@ -47,9 +47,7 @@ export function IntakeCard({
           <NutritionSummary
             nutrients={average?.nutrients ?? sumNutrients(servings)}
             caption={
-              average
-                ? `daily average, ${average.dayCount} ${pluralizeNoun(average.dayCount, 'day')}`
-                : 'so far today'
+              average ? `daily average, ${formatCount(average.dayCount, 'day')}` : 'so far today'
             }
           />
           <IntakeChart member={member} days={days} nutrient={nutrient} unit={period.unit} />

@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
 import { getDishKind } from '../../domain/dishKind';
 import type { StoredBatch } from '../../domain/entities/batch';
-import { pluralizeNoun } from '../../domain/formats';
+import { formatCount, pluralizeNoun } from '../../domain/formats';
 import { summarizeKitchen, type DiscardedDish } from '../../domain/kitchenInsights';
 import type { PeriodUnit } from '../../domain/periods';
 import { useFormats } from '../../hooks/useFormats';
@@ -35,7 +35,7 @@ function DiscardedDishRow({ dish }: { dish: DiscardedDish }): ReactElement {
   return (
     <ListRow
       title={batch.dishName}
-      subtitle={`from ${batchCount} ${pluralizeNoun(batchCount, 'pot')}`}
+      subtitle={`from ${formatCount(batchCount, 'pot')}`}
       value={formatPortions(discardedKatoris, batch.portionUnit)}
       leading={<DishArtwork kind={getDishKind(batch)} size={34} />}
       onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SectionTitle } from '../../components/SectionTitle';
-import { pluralizeNoun } from '../../domain/formats';
+import { formatCount } from '../../domain/formats';
 import type { LedgerDay } from '../../domain/ledgerDays';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
@@ -15,7 +15,7 @@ export const LedgerDayTitle = memo(function LedgerDayTitleView({
   const { formatInteger, formatRelativeDay } = useFormats();
   const todayKey = useTodayKey();
   const details = [
-    day.batchCount > 0 && `${day.batchCount} ${pluralizeNoun(day.batchCount, 'pot')}`,
+    day.batchCount > 0 && formatCount(day.batchCount, 'pot'),
     day.eatenKcal > 0 && `${formatInteger(day.eatenKcal)} kcal eaten`,
   ];
   return (

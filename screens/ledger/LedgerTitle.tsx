@@ -1,13 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { LinkButton } from '../../components/LinkButton';
 import { TabTitle } from '../../components/TabTitle';
 import { TextField } from '../../components/TextField';
-import { useServices } from '../../contexts/ServicesContext';
+import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { getDayKey, getDayStart } from '../../domain/days';
 import { limits } from '../../domain/limits';
 import { useTodayKey } from '../../hooks/useTodayKey';
@@ -35,32 +35,22 @@ function SearchBar({ view, onChange }: LedgerViewProps): ReactElement {
 }
 
 function DateJumpButton({ view, onChange }: LedgerViewProps): ReactElement {
-  const { DateTimePicker } = useServices();
   const todayKey = useTodayKey();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { openPicker, pickerElement } = useDateTimePicker({
+    mode: 'date',
+    value: getDayStart(view.lastDayKey ?? todayKey),
+    onConfirm: jumpToDate,
+  });
 
   function jumpToDate(date: Date): void {
     const dayKey = getDayKey(date);
-    setIsPickerOpen(false);
     onChange({ lastDayKey: dayKey < todayKey ? dayKey : null });
   }
 
   return (
     <>
-      <IconButton
-        icon={CalendarDays}
-        label="Jump to a date"
-        onPress={() => setIsPickerOpen(true)}
-      />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          value={getDayStart(view.lastDayKey ?? todayKey)}
-          maximumDate={new Date()}
-          onConfirm={jumpToDate}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      <IconButton icon={CalendarDays} label="Jump to a date" onPress={openPicker} />
+      {pickerElement}
     </>
   );
 }

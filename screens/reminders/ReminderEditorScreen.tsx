@@ -37,10 +37,7 @@ const DELETE_QUESTION = {
   confirmLabel: 'Delete',
 };
 
-export function ReminderEditorScreen({
-  navigation,
-  route,
-}: StackRouteProps<'ReminderEditor'>): ReactElement {
+export function ReminderEditorScreen({ route }: StackRouteProps<'ReminderEditor'>): ReactElement {
   const reminderId = route.params?.reminderId;
   const reminder = useReminders().data?.find(({ id }) => id === reminderId);
   const { control, formState, handleSubmit } = useForm({
@@ -51,13 +48,8 @@ export function ReminderEditorScreen({
   const creation = useCreateReminder();
   const update = useUpdateReminder();
   const deletion = useDeleteReminder();
-  const createReminder = useSingleSave(creation, closeScreen);
-  const updateReminder = useSingleSave(update, closeScreen);
-
-  function closeScreen(): void {
-    guard.allowExit();
-    navigation.goBack();
-  }
+  const createReminder = useSingleSave(creation, guard.closeScreen);
+  const updateReminder = useSingleSave(update, guard.closeScreen);
 
   const saveReminder = handleSubmit(fields =>
     reminderId ? updateReminder({ reminderId, fields }) : createReminder(fields),
@@ -99,7 +91,7 @@ export function ReminderEditorScreen({
           question={DELETE_QUESTION}
           rowId={reminderId}
           deletion={deletion}
-          onDeleted={closeScreen}
+          onDeleted={guard.closeScreen}
         />
       )}
       <UnsavedChangesSheet guard={guard} />

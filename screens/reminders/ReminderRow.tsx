@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { setClockTime } from '../../domain/days';
 import type { Reminder } from '../../domain/entities/reminder';
-import { setClockTime } from '../../domain/reminderSchedule';
 import { useFormats } from '../../hooks/useFormats';
 import { useSwitchReminder } from '../../hooks/useReminders';
 import { describeWeekdays } from './weekdays';

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { useServices } from '../../contexts/ServicesContext';
-import { getClockTime, setClockTime } from '../../domain/reminderSchedule';
+import { useDateTimePicker } from '../../components/useDateTimePicker';
+import { getClockTime, setClockTime } from '../../domain/days';
 import { useFormats } from '../../hooks/useFormats';
 
 interface ReminderTimeFieldProps {
@@ -14,21 +14,20 @@ interface ReminderTimeFieldProps {
 }
 
 export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): ReactElement {
-  const { DateTimePicker } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = setClockTime(new Date(), value);
   const timeText = useFormats().formatTime(date);
 
-  function confirmTime(pickedDate: Date): void {
-    setIsPickerOpen(false);
-    onChange(getClockTime(pickedDate));
-  }
+  const { openPicker, pickerElement } = useDateTimePicker({
+    mode: 'time',
+    value: date,
+    onConfirm: pickedDate => onChange(getClockTime(pickedDate)),
+  });
 
   return (
     <Card isTinted isFlush>
       <Touchable
         label={`Time, ${timeText}`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         className="items-center gap-1 py-7"
       >
         <Typography variant="display" className="text-center">
@@ -38,14 +37,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
           Change time
         </Typography>
       </Touchable>
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          value={date}
-          onConfirm={confirmTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      {pickerElement}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import {
@@ -28,7 +27,6 @@ interface ServingFormState {
 }
 
 export function useServingForm(serving: Serving, batch: StoredBatch): ServingFormState {
-  const navigation = useNavigation();
   // Only the changes are state, so the other fields follow an edit synced from another phone.
   const [changes, setChanges] = useState<Partial<ServingValues>>({});
   const values = { ...serving, ...changes };
@@ -38,11 +36,7 @@ export function useServingForm(serving: Serving, batch: StoredBatch): ServingFor
   const update = useUpdateServing();
   const { mutate: deleteServing } = useDeleteServing();
 
-  function closeScreen(): void {
-    guard.allowExit();
-    navigation.goBack();
-  }
-  const updateOnce = useSingleSave(update, closeScreen);
+  const updateOnce = useSingleSave(update, guard.closeScreen);
 
   return {
     values,
@@ -61,7 +55,7 @@ export function useServingForm(serving: Serving, batch: StoredBatch): ServingFor
     },
     // Leaving first keeps the screen from showing its "deleted" state on the way out.
     deleteServing: () => {
-      closeScreen();
+      guard.closeScreen();
       deleteServing(serving.id);
     },
   };

@@ -15,7 +15,7 @@ const { min: MIN_ML, max: MAX_ML } = limits.katoriMl;
 const STEP_ML = 10;
 const MAX_ARTWORK_WIDTH = 240;
 
-const PRESETS = [
+const COMMON_SIZES = [
   { name: 'Small', katoriMl: 100 },
   { name: 'Medium', katoriMl: 150 },
   { name: 'Large', katoriMl: 200 },
@@ -56,7 +56,7 @@ export function KatoriSizePicker({ value, onChange }: KatoriSizePickerProps): Re
         />
       </Card>
       <View role="radiogroup" aria-label="Common sizes" className="flex-row flex-wrap gap-2">
-        {PRESETS.map(({ name, katoriMl }) => (
+        {COMMON_SIZES.map(({ name, katoriMl }) => (
           <Touchable
             key={name}
             role="radio"

@@ -18,22 +18,14 @@ import { MemberFormFields } from './MemberFormFields';
 import { RemoveMemberButton } from './RemoveMemberButton';
 import { useMemberForm } from './useMemberForm';
 
-export function MemberEditorScreen({
-  navigation,
-  route,
-}: StackRouteProps<'MemberEditor'>): ReactElement {
+export function MemberEditorScreen({ route }: StackRouteProps<'MemberEditor'>): ReactElement {
   const member = useAllMembers().find(({ id }) => id === route.params?.memberId);
   const form = useMemberForm(useSettings().locale, member);
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const creation = useCreateMember();
   const update = useUpdateMember();
-  const createMember = useSingleSave(creation, closeScreen);
-  const updateMember = useSingleSave(update, closeScreen);
-
-  function closeScreen(): void {
-    guard.allowExit();
-    navigation.goBack();
-  }
+  const createMember = useSingleSave(creation, guard.closeScreen);
+  const updateMember = useSingleSave(update, guard.closeScreen);
 
   const saveMember = form.handleSubmit(fields =>
     member ? updateMember({ memberId: member.id, fields }) : createMember(fields),
@@ -64,7 +56,7 @@ export function MemberEditorScreen({
           <Typography variant="caption" color="foreground-muted" className="text-center">
             New targets count from today. Earlier days keep theirs.
           </Typography>
-          <RemoveMemberButton member={member} onRemoved={closeScreen} />
+          <RemoveMemberButton member={member} onRemoved={guard.closeScreen} />
         </>
       )}
       <UnsavedChangesSheet guard={guard} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../components/QueryScreen';
@@ -29,14 +28,10 @@ interface ChangeFoodFormProps {
 }
 
 function ChangeFoodForm({ context, serving, batch }: ChangeFoodFormProps): ReactElement {
-  const navigation = useNavigation();
   const entry = useFoodEntry(context, getStandaloneFood(batch));
   const guard = useUnsavedChangesGuard(entry.hasTypedText);
   const replaceFood = useReplaceStandaloneFood();
-  const replaceFoodOnce = useSingleSave(replaceFood, () => {
-    guard.allowExit();
-    navigation.goBack();
-  });
+  const replaceFoodOnce = useSingleSave(replaceFood, guard.closeScreen);
 
   return (
     <Screen

@@ -1,21 +1,24 @@
 import { format } from 'date-fns/format';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { useServices } from '../../contexts/ServicesContext';
+import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { getDayKey, getDayStart, shiftDayKey } from '../../domain/days';
 import { useFormats } from '../../hooks/useFormats';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { ViewedDay } from './useViewedDay';
 
 export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactElement {
-  const { DateTimePicker } = useServices();
   const { formatLongDate, formatRelativeDay } = useFormats();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { openPicker, pickerElement } = useDateTimePicker({
+    mode: 'date',
+    value: getDayStart(dayKey),
+    onConfirm: date => selectDay(getDayKey(date)),
+  });
   const dateText = formatLongDate(dayKey, todayKey);
   const isRecent = dayKey >= shiftDayKey(todayKey, -1);
   const title = isRecent
@@ -24,11 +27,7 @@ export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactEleme
 
   return (
     <>
-      <Touchable
-        label={`Pick a date. Showing ${dateText}`}
-        onPress={() => setIsPickerOpen(true)}
-        className="shrink"
-      >
+      <Touchable label={`Pick a date. Showing ${dateText}`} onPress={openPicker} className="shrink">
         <View className="flex-row items-center gap-1">
           <Typography
             variant="secondary"
@@ -44,18 +43,7 @@ export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactEleme
           {title}
         </Typography>
       </Touchable>
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          value={getDayStart(dayKey)}
-          maximumDate={new Date()}
-          onConfirm={date => {
-            setIsPickerOpen(false);
-            selectDay(getDayKey(date));
-          }}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
+      {pickerElement}
     </>
   );
 }

@@ -11,13 +11,13 @@ import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { type DayKey, getAgeInDays, getDayKey } from '../../domain/days';
 import { getDishKind } from '../../domain/dishKind';
-import type { StoredBatch } from '../../domain/entities/batch';
-import { pluralizeNoun } from '../../domain/formats';
+import type { ClosedStatus, StoredBatch } from '../../domain/entities/batch';
+import { formatCount } from '../../domain/formats';
 import { getPortionNutrients } from '../../domain/nutrition';
 import { getBatchStatus } from '../../domain/portions';
 import { useFormats } from '../../hooks/useFormats';
 import { useIsLargeText } from '../../theme/typography';
-import { type ClosedStatus, StaleBatchActions } from './StaleBatchActions';
+import { StaleBatchActions } from './StaleBatchActions';
 
 /** A batch that is still open after this many days has probably gone without being logged. */
 const STALE_AGE_DAYS = 2;
@@ -46,7 +46,7 @@ export function KitchenBatchRow({
   const artworkSize = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH ? 42 : 54;
   const isOpen = getBatchStatus(batch) === 'open';
   const ageInDays = getAgeInDays(batch.cookedAt, todayKey);
-  const ageText = isOpen && ageInDays > 0 && `${ageInDays} ${pluralizeNoun(ageInDays, 'day')} old`;
+  const ageText = isOpen && ageInDays > 0 && `${formatCount(ageInDays, 'day')} old`;
   const statusText = describeBatchStatus(batch, formats);
   const details = [
     getDayKey(batch.cookedAt) === dayKey && formats.formatTime(batch.cookedAt),

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LinkButton } from '../../components/LinkButton';
-
-export type ClosedStatus = 'finished' | 'discarded';
+import type { ClosedStatus } from '../../domain/entities/batch';
 
 interface StaleBatchActionsProps {
   dishName: string;

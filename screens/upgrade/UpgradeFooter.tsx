@@ -49,7 +49,7 @@ export function UpgradeFooter(): ReactElement {
           <LinkButton
             label={runningAction === 'restore' ? 'Restoring…' : 'Restore purchase'}
             isDisabled={runningAction !== null}
-            onPress={actions.restorePurchases}
+            onPress={actions.restorePlus}
           />
         )}
         {status === 'expired' && <LinkButton label="Manage" onPress={openSubscriptions} />}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Tone } from '../../components/tones';
 import { useAccount } from '../../hooks/useAccount';
-import { useEntitlementCheck, usePurchasePlus, useRestorePurchases } from '../../hooks/usePlus';
+import { useEntitlementCheck, usePurchasePlus, useRestorePlus } from '../../hooks/usePlus';
 import { describeRequestError } from '../../services/requestMessages';
 import type { PurchaseOutcome } from '../../services/session/entitlementManager';
 import type { Account } from '../../services/session/sessionState';
@@ -35,9 +35,9 @@ export interface UpgradeActions {
   runningAction: 'purchase' | 'restore' | 'check' | null;
   /** The result of the last action, if the status does not show it. */
   feedback: Feedback | undefined;
-  /** A guest is sent to sign in first, as by `restorePurchases`. */
+  /** A guest is sent to sign in first, as by `restorePlus`. */
   purchasePlus: () => void;
-  restorePurchases: () => void;
+  restorePlus: () => void;
   checkPurchase: () => void;
 }
 
@@ -45,7 +45,7 @@ export function useUpgradeActions(): UpgradeActions {
   const navigation = useNavigation();
   const account = useAccount();
   const purchase = usePurchasePlus();
-  const restore = useRestorePurchases();
+  const restore = useRestorePlus();
   const entitlementCheck = useEntitlementCheck();
   const [runningAction, setRunningAction] = useState<UpgradeActions['runningAction']>(null);
   const [feedback, setFeedback] = useState<Feedback>();
@@ -72,7 +72,7 @@ export function useUpgradeActions(): UpgradeActions {
     feedback,
     purchasePlus: () =>
       runAction('purchase', async buyer => PURCHASE_FEEDBACK[await purchase.mutateAsync(buyer)]),
-    restorePurchases: () =>
+    restorePlus: () =>
       runAction('restore', async buyer => RESTORE_FEEDBACK[await restore.mutateAsync(buyer)]),
     checkPurchase: () =>
       runAction('check', async () => {

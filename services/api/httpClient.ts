@@ -1,6 +1,6 @@
 import axios, { type AxiosInstance } from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A client for the routes that need no token. */
 export function createHttpClient(apiUrl: string): AxiosInstance {

@@ -1,7 +1,6 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
-import { getDayKey } from '../../domain/days';
+import { getClockTime, getDayKey } from '../../domain/days';
 import type { BatchIngredient, StoredBatch } from '../../domain/entities/batch';
 import type { Member } from '../../domain/entities/member';
 import type { ServingWithDish } from '../../domain/entities/serving';
@@ -28,7 +27,7 @@ function roundToTenth(value: number): number {
 }
 
 function getTimeCells(time: number): Cell[] {
-  return [getDayKey(time), lightFormat(time, 'HH:mm')];
+  return [getDayKey(time), getClockTime(time)];
 }
 
 function getNutrientCells(nutrients: Nutrients): Cell[] {

@@ -4,7 +4,7 @@ import type { LedgerSnapshot } from '../../db/ledgerSnapshot';
 import { entitySchemas } from '../../domain/entities/entity';
 import { getBatchStatus } from '../../domain/portions';
 
-export const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 1;
 
 const TIMESTAMP_FIELDS = new Set(['exportedAt', 'updatedAt', 'deletedAt', 'cookedAt', 'servedAt']);
 

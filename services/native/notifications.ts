@@ -12,6 +12,7 @@ import { Linking, Platform } from 'react-native';
 
 import { colors } from '../../theme/tokens.json';
 import type { CrashReporter } from '../crashReporter';
+import { createListenerSet } from '../listenerSet';
 import type { NotificationPermission, Notifications, WeeklyTrigger } from '../notifications';
 
 const CHANNEL_ID = 'reminders';
@@ -58,12 +59,12 @@ async function scheduleWeeklyTrigger({ firstFireAt, ...content }: WeeklyTrigger)
 
 /** Holds a press that arrives before the app has subscribed, as on a cold start. */
 function watchPresses(crashReporter: CrashReporter): Notifications['subscribeToPresses'] {
-  const listeners = new Set<() => void>();
+  const listeners = createListenerSet();
   let hasPendingPress = false;
 
   function reportPress(): void {
-    hasPendingPress = listeners.size === 0;
-    listeners.forEach(listener => listener());
+    hasPendingPress = listeners.isEmpty();
+    listeners.notify();
   }
 
   async function handleEvent({ type }: Event): Promise<void> {
@@ -82,11 +83,11 @@ function watchPresses(crashReporter: CrashReporter): Notifications['subscribeToP
   }
 
   return listener => {
-    listeners.add(listener);
+    const unsubscribe = listeners.subscribe(listener);
     if (hasPendingPress) {
       reportPress();
     }
-    return () => listeners.delete(listener);
+    return unsubscribe;
   };
 }
 

@@ -7,7 +7,7 @@ import { PENDING_PURCHASE_LIFETIME_MS } from './entitlementManager';
 const waitForPlusStatus = (phone, status) =>
   waitUntil(() => expect(phone.getPlusStatus()).toBe(status));
 
-const restorePurchases = phone => phone.session.entitlements.restorePurchases(phone.state.account);
+const restorePlus = phone => phone.session.entitlements.restorePlus(phone.state.account);
 
 async function killDuringPayment() {
   const phone = await SessionPhone.createSignedIn();
@@ -124,7 +124,7 @@ describe('restoring purchases', () => {
     await phone.session.accounts.deleteAccount();
     await phone.signIn(email);
 
-    expect(await restorePurchases(phone)).toBe('active');
+    expect(await restorePlus(phone)).toBe('active');
   });
 
   test('refuses the purchase of another account', async () => {
@@ -132,7 +132,7 @@ describe('restoring purchases', () => {
     const phone = await SessionPhone.createSignedIn();
     phone.billing.setState({ receipts: buyerPhone.billing.state.receipts });
 
-    const failureCode = await restorePurchases(phone).catch(getFailureCode);
+    const failureCode = await restorePlus(phone).catch(getFailureCode);
 
     expect(failureCode).toBe('purchase_owned_by_another_account');
   });

@@ -78,7 +78,7 @@ export class EntitlementManager {
     return this.getStatus();
   }
 
-  async restorePurchases(account: Account): Promise<EntitlementStatus> {
+  async restorePlus(account: Account): Promise<EntitlementStatus> {
     await this.requestEntitlement(account, () => fetchEntitlement(this.options.httpClient));
     const [refusal] = await this.verifyStoreReceipts(account);
     if (refusal && this.getStatus() !== 'active') {

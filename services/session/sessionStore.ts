@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import type { KeyValueStore } from '../keyValueStore';
+import { createListenerSet } from '../listenerSet';
+import { readJson, writeJson } from '../storedJson';
 import { GUEST_STATE, sessionStateSchema, type SessionState } from './sessionState';
 
 const SESSION_KEY = 'session';
@@ -9,7 +11,7 @@ const SESSION_KEY = 'session';
 export class SessionStore {
   private readonly keyValueStore: KeyValueStore;
   private readonly lock = new Mutex();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListenerSet();
   private state = GUEST_STATE;
 
   constructor(keyValueStore: KeyValueStore) {
@@ -17,24 +19,21 @@ export class SessionStore {
   }
 
   async loadState(): Promise<void> {
-    const json = await this.keyValueStore.getItem(SESSION_KEY);
-    this.state = json === null ? GUEST_STATE : sessionStateSchema.parse(JSON.parse(json));
+    const state = await readJson(this.keyValueStore, SESSION_KEY);
+    this.state = state === null ? GUEST_STATE : sessionStateSchema.parse(state);
   }
 
   getState = (): SessionState => this.state;
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   /** Listeners see the changes only after they are on disk. */
   updateState(getChanges: (state: SessionState) => Partial<SessionState>): Promise<void> {
     return this.lock.runExclusive(async () => {
       const state = { ...this.state, ...getChanges(this.state) };
-      await this.keyValueStore.setMany({ [SESSION_KEY]: JSON.stringify(state) });
+      await writeJson(this.keyValueStore, SESSION_KEY, state);
       this.state = state;
-      this.listeners.forEach(listener => listener());
+      this.listeners.notify();
     });
   }
 }

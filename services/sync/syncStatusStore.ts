@@ -1,6 +1,7 @@
 import type { LedgerStore } from '../../db/store';
 import { listQueuedKeys } from '../../db/syncQueue';
 import { findSyncLink } from '../../db/syncState';
+import { createListenerSet } from '../listenerSet';
 import type { RejectedRows } from './rejectedRows';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from './syncStatus';
 
@@ -8,7 +9,7 @@ import { INITIAL_SYNC_STATUS, type SyncStatus } from './syncStatus';
 export class SyncStatusStore {
   private readonly store: LedgerStore;
   private readonly rejectedRows: RejectedRows;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListenerSet();
   private status = INITIAL_SYNC_STATUS;
 
   constructor(store: LedgerStore, rejectedRows: RejectedRows) {
@@ -21,15 +22,14 @@ export class SyncStatusStore {
   }
 
   subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.subscribe(listener);
   }
 
   updateStatus(changes: Partial<SyncStatus>): void {
     const fields = Object.keys(changes) as (keyof SyncStatus)[];
     if (fields.some(field => changes[field] !== this.status[field])) {
       this.status = { ...this.status, ...changes };
-      this.listeners.forEach(listener => listener());
+      this.listeners.notify();
     }
   }
 

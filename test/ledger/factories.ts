@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createBatch, type BatchFields } from '../../db/batches';
+import { createBatch } from '../../db/batches';
 import { createMember } from '../../db/members';
 import { logMeal } from '../../db/servings';
 import type { LedgerStore } from '../../db/store';
-import type { BatchIngredient } from '../../domain/entities/batch';
+import type { BatchFields, BatchIngredient } from '../../domain/entities/batch';
 import type { MemberFields } from '../../domain/entities/member';
 import { requireRow } from '../../domain/ledgerRules';
 import { NO_TARGETS } from '../../domain/targets';

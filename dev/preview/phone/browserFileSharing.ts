@@ -1,13 +1,11 @@
-import type { FileSharing } from '../../../services/fileSharing';
+import { toByteArray } from 'base64-js';
 
-function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(text), character => character.charCodeAt(0));
-}
+import type { FileSharing } from '../../../services/fileSharing';
 
 /** Downloads the file in place of a share sheet. */
 export const browserFileSharing: FileSharing = {
   async shareFile({ fileName, mimeType, content, encoding }) {
-    const data = encoding === 'base64' ? decodeBase64(content) : content;
+    const data = encoding === 'base64' ? new Uint8Array(toByteArray(content)) : content;
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
     link.download = fileName;
