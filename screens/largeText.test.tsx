@@ -3,12 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { setFontScale } from '../test/device';
 import { addDalHousehold } from '../test/ledger/households';
 import { renderApp } from '../test/renderApp';
-import { pressButtons } from '../test/screenQueries';
+import { pressButton } from '../test/screenActions';
 
 async function openToday(fontScale) {
   setFontScale(fontScale);
-  const { user } = await renderApp({ seedLedger: store => addDalHousehold(store) });
-  return user;
+  await renderApp({ seedLedger: store => addDalHousehold(store) });
 }
 
 describe.each([
@@ -24,7 +23,8 @@ describe.each([
   });
 
   test('Batch detail puts the name beside or below the drawing', async () => {
-    await pressButtons(await openToday(fontScale), /^Dal,/);
+    await openToday(fontScale);
+    await pressButton(/^Dal,/);
 
     const heading = (await screen.findByRole('heading', { name: 'Dal' })).parent.parent;
 
@@ -32,7 +32,8 @@ describe.each([
   });
 
   test('Log serving puts the stepper beside or below the name', async () => {
-    await pressButtons(await openToday(fontScale), 'Serve Dal');
+    await openToday(fontScale);
+    await pressButton('Serve Dal');
 
     const name = (await screen.findByText('Visitors')).parent;
 
@@ -40,14 +41,16 @@ describe.each([
   });
 
   test('a form’s footer shows the macros only if there is room', async () => {
-    await pressButtons(await openToday(fontScale), 'Serve Dal');
+    await openToday(fontScale);
+    await pressButton('Serve Dal');
     await screen.findByRole('button', { name: 'Log 1 serving' });
 
     expect(screen.queryAllByText('Protein')).toHaveLength(isLargeText ? 0 : 1);
   });
 
   test('a member’s targets take two columns or one', async () => {
-    await pressButtons(await openToday(fontScale), 'Set targets for Asha');
+    await openToday(fontScale);
+    await pressButton('Set targets for Asha');
 
     const field = (await screen.findByLabelText('Protein')).parent.parent;
 
