@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, inArray, isNull, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -15,8 +15,8 @@ import { storeSettings } from './storedSettings';
 const ROWS_PER_STATEMENT = 1_000;
 
 /**
- * Columns with a default are the device's own, and keep their values. The statement is written in
- * SQL because drizzle's insert builder spends longer on a page of pulled rows than SQLite does.
+ * Columns with a default are the device's own, and keep their values. The statement is plain SQL
+ * text, because drizzle spends as long on the parameters of a pulled page as SQLite does on its rows.
  */
 async function upsertRows(
   transaction: Database,
@@ -24,20 +24,19 @@ async function upsertRows(
   rows: Record<string, unknown>[],
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.hasDefault);
-  const names = columns.map(([field]) => sql.identifier(toSnakeCase(field)));
-  const assignments = columns
-    .filter(([, column]) => !column.primary)
-    .map(([field]) => sql.identifier(toSnakeCase(field)))
-    .map(name => sql`${name} = excluded.${name}`);
-  const encodeRow = (row: Record<string, unknown>): unknown[] =>
-    columns.map(([field, column]) => column.mapToDriverValue(row[field]));
+  const names = columns.map(([field]) => `"${toSnakeCase(field)}"`);
+  const assignments = names
+    .filter(name => name !== '"id"')
+    .map(name => `${name} = excluded.${name}`);
+  const placeholders = `(${names.map(() => '?').join()})`;
 
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    const values = chunk.map(row => sql`${encodeRow(row)}`);
-    await transaction.run(sql`
-      insert into ${table} ${names} values ${sql.join(values, sql`, `)}
-      on conflict (id) do update set ${sql.join(assignments, sql`, `)}
-    `);
+    await transaction.executor.execute(
+      `insert into ${getTableName(table)} (${names.join()})
+       values ${chunk.map(() => placeholders).join()}
+       on conflict (id) do update set ${assignments.join()}`,
+      chunk.flatMap(row => columns.map(([field, column]) => column.mapToDriverValue(row[field]))),
+    );
   }
 }
 

@@ -9,7 +9,10 @@ import type { SqlExecutor } from '../services/sqlExecutor';
 import { migrateDatabase } from './migrate';
 import { runInTransaction } from './transaction';
 
-export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult> & {
+  /** Runs SQL text on the same connection, without the query builder. */
+  executor: SqlExecutor;
+};
 
 /** `local` is a write made on this phone; `remote` is a pull or an erase. */
 export type ChangeOrigin = 'local' | 'remote';
@@ -35,7 +38,7 @@ export type LedgerServices = Pick<
 >;
 
 function createDatabase(execute: SqlExecutor['execute']): Database {
-  return drizzle(
+  const queryBuilder = drizzle(
     async (sql, params, method) => {
       const rows = await execute(sql, params);
       // For `get`, drizzle expects the row itself, or undefined, although its type says array.
@@ -44,6 +47,7 @@ function createDatabase(execute: SqlExecutor['execute']): Database {
     undefined, // This driver reads `casing` only from its third parameter.
     { casing: 'snake_case' },
   );
+  return Object.assign(queryBuilder, { executor: { execute } });
 }
 
 export async function openLedgerStore(

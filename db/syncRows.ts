@@ -1,8 +1,9 @@
-import { getTableColumns, gt, inArray } from 'drizzle-orm';
+import { getTableColumns, gt } from 'drizzle-orm';
 
 import { entitySchemas, type EntityName, type EntityRow } from '../domain/entities/entity';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { hasBatchDraft } from './batchDrafts';
+import { isOneOf } from './conditions';
 import { entityTables, tableEntityNames } from './schema';
 import type { Database } from './store';
 import { readStoredSettings } from './storedSettings';
@@ -35,7 +36,7 @@ export async function readSyncedRows(
   const rows = await transaction
     .select(Object.fromEntries(syncedColumns))
     .from(table)
-    .where(inArray(table.id, ids));
+    .where(isOneOf(table.id, ids));
   return rows as EntityRow[];
 }
 
@@ -52,7 +53,7 @@ export async function readUpdateTimes(
   const rows = await transaction
     .select({ id: table.id, updatedAt: table.updatedAt })
     .from(table)
-    .where(inArray(table.id, ids));
+    .where(isOneOf(table.id, ids));
   return new Map(rows.map(row => [row.id, row.updatedAt]));
 }
 

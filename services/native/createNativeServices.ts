@@ -1,5 +1,5 @@
 import BootSplash from 'react-native-bootsplash';
-import { v4 as generateUuid } from 'uuid';
+import { v7 as generateUuid } from 'uuid';
 
 import { bundledIngredientSource } from '../ingredientSource';
 import type { Services } from '../services';
@@ -28,6 +28,7 @@ export function createNativeServices({ apiUrl, billing, sentryDsn }: NativeOptio
     DateTimePicker: NativeDateTimePicker,
     deviceLocale: nativeDeviceLocale,
     fileSharing: nativeFileSharing,
+    // Version 7 sorts by time, so a restore appends to each index, and a day's rows share pages.
     generateId: () => generateUuid(),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     ingredientSource: bundledIngredientSource,

@@ -10,7 +10,7 @@ import { sumBy } from '../../domain/collections';
 import type { EntityName } from '../../domain/entities/entity';
 import type { Schemas } from '../api/apiTypes';
 import type { ServerState } from './syncApi';
-import { assertSameEpoch, runStorageStep, type SyncContext } from './syncContext';
+import { assertSameEpoch, awaitBoth, runStorageStep, type SyncContext } from './syncContext';
 import { parsePulledRow } from './wireFormat';
 
 /** Batches come last. Before its servings arrive, a finished batch would be listed as open. */
@@ -41,19 +41,23 @@ async function applyPage(
   context.store.notifyChange('remote');
 }
 
+/** The next page downloads while the previous one is stored. */
 async function pullEntity(
   context: SyncContext,
   epoch: string,
   { entity, cursor }: EntitySyncState,
   onPageApplied: (rowCount: number) => void,
 ): Promise<void> {
-  let page: Schemas['PullResponse'] | undefined;
-  do {
-    page = await context.api.pullPage(entity, page?.cursor ?? cursor);
-    assertSameEpoch(epoch, page.epoch);
-    await applyPage(context, entity, page);
-    onPageApplied(page.rows.length);
-  } while (page.hasMore);
+  let page = await context.api.pullPage(entity, cursor);
+  const storePage = async (currentPage: Schemas['PullResponse']): Promise<void> => {
+    assertSameEpoch(epoch, currentPage.epoch);
+    await applyPage(context, entity, currentPage);
+    onPageApplied(currentPage.rows.length);
+  };
+  while (page.hasMore) {
+    [page] = await awaitBoth(context.api.pullPage(entity, page.cursor), storePage(page));
+  }
+  await storePage(page);
 }
 
 /** Returns the function that counts restored rows. It resumes from the stored count. */

@@ -3,7 +3,7 @@ import { readSyncedRows, readUpdateTimes } from '../../db/syncRows';
 import { skipPushedVersions } from '../../db/syncState';
 import { splitIntoChunks } from '../../domain/collections';
 import { entityNames, type EntityName } from '../../domain/entities/entity';
-import { runStorageStep, type SyncContext } from './syncContext';
+import { awaitBoth, runStorageStep, type SyncContext } from './syncContext';
 import { createOp, type SyncOp } from './wireFormat';
 
 export const MAX_OPS_PER_PUSH = 500;
@@ -81,15 +81,25 @@ export async function pushQueuedRows(context: SyncContext, epoch: string): Promi
   let { pendingCount } = context.rejectedRows.countKeys(queuedKeys);
   context.updateStatus({ pendingCount });
 
+  async function pushChunks(entity: EntityName, chunks: PendingOp[][]): Promise<void> {
+    for (const ops of chunks) {
+      await pushOps(context, epoch, entity, ops);
+      pendingCount = Math.max(0, pendingCount - ops.length);
+      context.updateStatus({ pendingCount });
+    }
+  }
+
   for (const entity of entityNames) {
     const entityKeys = queuedKeys.filter(key => key.entity === entity);
+    let chunks: PendingOp[][] = [];
     for (const keys of splitIntoChunks(entityKeys, MAX_OPS_PER_PUSH)) {
-      for (const ops of splitBySize(await readOps(context, entity, keys))) {
-        await pushOps(context, epoch, entity, ops);
-        pendingCount = Math.max(0, pendingCount - ops.length);
-        context.updateStatus({ pendingCount });
-      }
+      // The next rows are read while the previous ones upload.
+      [, chunks] = await awaitBoth(
+        pushChunks(entity, chunks),
+        readOps(context, entity, keys).then(splitBySize),
+      );
     }
+    await pushChunks(entity, chunks);
   }
   return queuedKeys.length > 0;
 }

@@ -41,3 +41,12 @@ export function assertSameEpoch(expectedEpoch: string, actualEpoch: string): voi
     throw new SyncInterruptedError(`The epoch changed from ${expectedEpoch} to ${actualEpoch}`);
   }
 }
+
+/** Overlaps a request with a storage step. Waits for both even if one fails, so neither outlives the sync. */
+export async function awaitBoth<First, Second>(
+  first: Promise<First>,
+  second: Promise<Second>,
+): Promise<[First, Second]> {
+  await Promise.allSettled([first, second]);
+  return Promise.all([first, second]);
+}

@@ -2,6 +2,7 @@ import '../../../global.css';
 import './phone.css';
 
 import { createRoot } from 'react-dom/client';
+import { v7 as generateUuid } from 'uuid';
 
 import { App } from '../../../App';
 import { bundledIngredientSource } from '../../../services/ingredientSource';
@@ -23,7 +24,7 @@ function createBrowserServices(phone: PhoneControls): Services {
     DateTimePicker: BrowserDateTimePicker,
     deviceLocale: { getRegion: () => new Intl.Locale(navigator.language).region ?? 'IN' },
     fileSharing: browserFileSharing,
-    generateId: () => crypto.randomUUID(),
+    generateId: () => generateUuid(),
     hideSplashScreen: async () => document.getElementById('splash')?.remove(),
     ingredientSource: bundledIngredientSource,
     keychain: browserKeychain,

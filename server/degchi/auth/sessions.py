@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.accounts.models import User
@@ -20,6 +20,11 @@ from degchi.auth.tokens import (
 )
 from degchi.config import Settings
 from degchi.digests import compute_digest
+
+# Built once, because it runs on every request.
+SIGNED_IN_USER_QUERY = select(
+    User, select(DeviceSession).filter_by(id=bindparam("session_id")).exists()
+).where(User.id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -53,8 +58,8 @@ async def authenticate_access_token(
     session: AsyncSession, settings: Settings, access_token: str
 ) -> User:
     claims = decode_token(settings, TokenType.ACCESS, access_token)
-    has_session = select(DeviceSession).filter_by(id=claims.session_id).exists()
-    result = await session.execute(select(User, has_session).where(User.id == claims.user_id))
+    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+    result = await session.execute(SIGNED_IN_USER_QUERY, parameters)
     row = result.one_or_none()
     if row is None:
         raise AccountDeletedError

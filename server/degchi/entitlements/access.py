@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from degchi.entitlements.models import Entitlement, EntitlementStatus
@@ -11,6 +11,14 @@ from degchi.entitlements.schemas import EntitlementResponse, Plan
 
 # Covers the interval between `valid_until` and the recheck that finds the renewal.
 RENEWAL_GRACE_PERIOD = timedelta(minutes=15)
+
+# Built once, because it runs on every sync request.
+ENTITLEMENTS_QUERY = (
+    select(Entitlement)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(Entitlement.valid_until.desc().nulls_last())
+    .execution_options(populate_existing=True)
+)
 
 
 def get_effective_status(entitlement: Entitlement) -> EntitlementStatus:
@@ -25,13 +33,7 @@ def get_effective_status(entitlement: Entitlement) -> EntitlementStatus:
 
 async def list_entitlements(session: AsyncSession, user_id: UUID) -> list[Entitlement]:
     """Return the entitlements of `user_id`, latest `valid_until` first."""
-    entitlements = await session.scalars(
-        select(Entitlement)
-        .filter_by(user_id=user_id)
-        .order_by(Entitlement.valid_until.desc().nulls_last())
-        .execution_options(populate_existing=True)
-    )
-    return list(entitlements)
+    return list(await session.scalars(ENTITLEMENTS_QUERY, {"user_id": user_id}))
 
 
 async def has_plus(session: AsyncSession, user_id: UUID) -> bool:

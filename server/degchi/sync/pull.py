@@ -63,6 +63,8 @@ async def read_page_json(session: AsyncSession, user: User, name: EntityName, si
     query = _build_page_query(ENTITIES[name])
     result = await session.execute(query, {"user_id": user.id, "since": since})
     rows_json, cursor, row_count = result.one()
+    # After a rollback, psycopg would discard its prepared statements and plan each query again.
+    await session.commit()
     has_more = "true" if row_count == PAGE_SIZE else "false"
     return (
         f'{{"epoch":"{user.sync_epoch}","cursor":{cursor},"hasMore":{has_more},"rows":{rows_json}}}'
