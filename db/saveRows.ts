@@ -31,7 +31,7 @@ async function upsertRows(
   const placeholders = `(${names.map(() => '?').join()})`;
 
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await transaction.executor.execute(
+    await transaction.runSqlText(
       `insert into ${getTableName(table)} (${names.join()})
        values ${chunk.map(() => placeholders).join()}
        on conflict (id) do update set ${assignments.join()}`,

@@ -10,8 +10,8 @@ import { migrateDatabase } from './migrate';
 import { runInTransaction } from './transaction';
 
 export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult> & {
-  /** Runs SQL text on the same connection, without the query builder. */
-  executor: SqlExecutor;
+  /** Runs SQL text without the query builder. As there, SQLite's error becomes the `cause`. */
+  runSqlText(sql: string, params: unknown[]): Promise<void>;
 };
 
 /** `local` is a write made on this phone; `remote` is a pull or an erase. */
@@ -47,7 +47,14 @@ function createDatabase(execute: SqlExecutor['execute']): Database {
     undefined, // This driver reads `casing` only from its third parameter.
     { casing: 'snake_case' },
   );
-  return Object.assign(queryBuilder, { executor: { execute } });
+  async function runSqlText(sql: string, params: unknown[]): Promise<void> {
+    try {
+      await execute(sql, params);
+    } catch (cause) {
+      throw new Error(`Failed query with ${params.length} parameters`, { cause });
+    }
+  }
+  return Object.assign(queryBuilder, { runSqlText });
 }
 
 export async function openLedgerStore(
