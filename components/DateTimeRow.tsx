@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { useFormats } from '../hooks/useFormats';
 import { useTodayKey } from '../hooks/useTodayKey';
@@ -20,7 +20,7 @@ interface DateTimeRowProps {
   variant?: 'card' | 'inline';
 }
 
-export function DateTimeRow({
+export const DateTimeRow = memo(function DateTimeRowView({
   label,
   value,
   onChange,
@@ -64,4 +64,4 @@ export function DateTimeRow({
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { nutrientLabels } from '../domain/labels';
@@ -13,7 +13,10 @@ interface NutritionSummaryProps {
   caption?: string;
 }
 
-export function NutritionSummary({ nutrients, caption }: NutritionSummaryProps): ReactElement {
+export const NutritionSummary = memo(function NutritionSummaryView({
+  nutrients,
+  caption,
+}: NutritionSummaryProps): ReactElement {
   const palette = usePalette();
   const { formatInteger } = useFormats();
 
@@ -47,4 +50,4 @@ export function NutritionSummary({ nutrients, caption }: NutritionSummaryProps):
       </View>
     </View>
   );
-}
+});

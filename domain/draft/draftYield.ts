@@ -10,9 +10,14 @@ export const scaleFactors = [0.5, 1, 1.5, 2] as const;
 
 type YieldContext = Pick<ParseContext, 'locale' | 'measures'>;
 
+export type YieldFields = Pick<
+  BatchDraft,
+  'yieldMode' | 'yieldCount' | 'volumeText' | 'portionUnit'
+>;
+
 /** Returns the yield as it will be saved, or null if no amount above 0 is entered. */
 export function getDraftYield(
-  draft: BatchDraft,
+  draft: YieldFields,
   { locale, measures }: YieldContext,
 ): number | null {
   if (draft.yieldMode === 'count' || draft.portionUnit === 'piece') {

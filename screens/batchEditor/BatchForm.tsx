@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 
 import { Screen } from '../../components/Screen';
 import type { InputHandle } from '../../components/ThemedInput';
@@ -35,7 +35,9 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
   const { generateId } = useServices();
   const validationContext = { ...context, formats: useFormats(), batch };
   const state = useBatchDraft(source, context);
-  const { draft } = state;
+  const { draft, setDraft } = state;
+  // The suggestions must not hold up a keystroke.
+  const deferredDishName = useDeferredValue(draft.dishName);
   const guard = useUnsavedChangesGuard(state.hasChanges);
   const save = useSaveBatch({ batch, index: context.index, onSaved: closeEditor });
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -64,7 +66,7 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
     const completeDraft = appendTypedText(draft, context, generateId);
     const validation = validateDraft(completeDraft, validationContext);
     const invalidField = draftFields.find(field => validation.errors[field]);
-    state.setDraft(completeDraft);
+    setDraft(completeDraft);
     setIsSubmitted(true);
     if (validation.fields) {
       save.saveFields(validation.fields);
@@ -77,6 +79,7 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
   }
 
   const draftProps = { state, context };
+  const fieldProps = { setDraft, context };
   return (
     <Screen
       header={header}
@@ -96,8 +99,10 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
         error={shownErrors?.dishName}
         onSubmit={() => focusField('lines')}
       />
-      {!batch && draft.lines.length === 0 && <DishSuggestions {...draftProps} />}
-      {draft.lines.length > 0 && <ScaleControl {...draftProps} />}
+      {!batch && draft.lines.length === 0 && (
+        <DishSuggestions {...fieldProps} dishName={deferredDishName} />
+      )}
+      {draft.lines.length > 0 && <ScaleControl {...fieldProps} scale={draft.scale} />}
       <LinesSection
         {...draftProps}
         inputRef={inputRefs.lines}
@@ -107,7 +112,11 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
         onSubmitBlank={() => focusField('yield')}
       />
       <YieldSection
-        {...draftProps}
+        {...fieldProps}
+        yieldMode={draft.yieldMode}
+        yieldCount={draft.yieldCount}
+        volumeText={draft.volumeText}
+        portionUnit={draft.portionUnit}
         inputRef={inputRefs.yield}
         error={errors.yield}
         isSubmitted={isSubmitted}

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { DishArtwork } from '../../components/artwork/DishArtwork';
@@ -21,6 +21,10 @@ interface DishHeaderProps {
 
 export function DishHeader({ state, inputRef, error, onSubmit }: DishHeaderProps): ReactElement {
   const { draft, updateDraft } = state;
+  const changeCookedAt = useCallback(
+    (cookedAt: number) => updateDraft({ cookedAt }),
+    [updateDraft],
+  );
   const lines = draft.lines.filter(isResolvedLine);
   const isBlank = draft.dishName === '' && draft.lines.length === 0;
 
@@ -49,7 +53,7 @@ export function DishHeader({ state, inputRef, error, onSubmit }: DishHeaderProps
           label="Cooked"
           variant="inline"
           value={draft.cookedAt}
-          onChange={cookedAt => updateDraft({ cookedAt })}
+          onChange={changeCookedAt}
         />
       </View>
     </View>

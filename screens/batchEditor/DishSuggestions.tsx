@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { HorizontalScroller } from '../../components/HorizontalScroller';
@@ -14,13 +14,16 @@ import { useEarlierDishes } from '../../hooks/useDishes';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
 import { DishTile } from './DishTile';
-import type { DraftProps } from './useBatchDraft';
+import type { DraftFieldProps } from './useBatchDraft';
 
 const MAX_TEMPLATE_COUNT = 8;
 
 /** Offers the household's earlier dishes, then the templates. A choice fills the whole form. */
-export function DishSuggestions({ state, context }: DraftProps): ReactElement | null {
-  const { dishName } = state.draft;
+export const DishSuggestions = memo(function DishSuggestionsView({
+  dishName,
+  setDraft,
+  context,
+}: DraftFieldProps<'dishName'>): ReactElement | null {
   const { generateId, ingredientSource } = useServices();
   const { formatRelativeDay } = useFormats();
   const todayKey = useTodayKey();
@@ -28,7 +31,7 @@ export function DishSuggestions({ state, context }: DraftProps): ReactElement | 
 
   function chooseDish(dish: RepeatedDish): void {
     Keyboard.dismiss();
-    state.setDraft(draft => applyDish(draft, dish));
+    setDraft(draft => applyDish(draft, dish));
   }
 
   if (isError) {
@@ -72,4 +75,4 @@ export function DishSuggestions({ state, context }: DraftProps): ReactElement | 
       </HorizontalScroller>
     </View>
   );
-}
+});

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { NutritionFooter } from '../../components/NutritionFooter';
 import { Typography } from '../../components/Typography';
-import { isResolvedLine } from '../../domain/draft/draftLine';
+import { isFlaggedLine, isResolvedLine } from '../../domain/draft/draftLine';
 import { getDraftYield } from '../../domain/draft/draftYield';
 import { formatCount } from '../../domain/formats';
 import { scaleNutrients, sumLineNutrients } from '../../domain/nutrition';
@@ -24,11 +24,14 @@ export function EditorFooter({
   onSave,
 }: EditorFooterProps): ReactElement {
   const { formatInteger } = useFormats();
-  const resolvedLines = draft.lines.filter(isResolvedLine);
-  const flaggedCount = draft.lines.length - resolvedLines.length;
-  const totals = sumLineNutrients(resolvedLines);
+  const { lines } = draft;
+  const flaggedCount = lines.filter(isFlaggedLine).length;
   const yieldKatori = getDraftYield(draft, context);
-  const nutrients = scaleNutrients(totals, 1 / (yieldKatori ?? 1));
+  const totals = useMemo(() => sumLineNutrients(lines.filter(isResolvedLine)), [lines]);
+  const nutrients = useMemo(
+    () => scaleNutrients(totals, 1 / (yieldKatori ?? 1)),
+    [totals, yieldKatori],
+  );
   const caption =
     yieldKatori === null
       ? 'in the pot'

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -9,12 +9,12 @@ import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import type { InputHandle } from '../../components/ThemedInput';
 import { Typography } from '../../components/Typography';
-import { getDraftYield, toggleYieldMode } from '../../domain/draft/draftYield';
+import { getDraftYield, toggleYieldMode, type YieldFields } from '../../domain/draft/draftYield';
 import type { PortionUnit } from '../../domain/entities/batch';
 import { getUnitMl } from '../../domain/units';
 import { getPortionStep } from '../../domain/usualPortions';
 import { useFormats } from '../../hooks/useFormats';
-import type { DraftProps } from './useBatchDraft';
+import type { DraftFieldProps } from './useBatchDraft';
 
 const UNIT_OPTIONS: { value: PortionUnit; label: string }[] = [
   { value: 'katori', label: 'Katoris' },
@@ -23,21 +23,23 @@ const UNIT_OPTIONS: { value: PortionUnit; label: string }[] = [
 ];
 const VOLUME_UNIT_OPTIONS = UNIT_OPTIONS.filter(({ value }) => value !== 'piece');
 
-interface YieldSectionProps extends DraftProps {
+interface YieldSectionProps extends DraftFieldProps<keyof YieldFields> {
   inputRef: Ref<InputHandle>;
   error?: string;
   /** A missing yield is an error only after a press of Save. */
   isSubmitted: boolean;
 }
 
-export function YieldSection({
-  state,
+export const YieldSection = memo(function YieldSectionView({
+  setDraft,
   context,
   inputRef,
   error,
   isSubmitted,
+  ...draft
 }: YieldSectionProps): ReactElement {
-  const { draft, setDraft, updateDraft } = state;
+  const updateDraft = (changes: Partial<YieldFields>): void =>
+    setDraft(current => ({ ...current, ...changes }));
   const { portionUnit } = draft;
   const { formatPortions } = useFormats();
   const isVolume = draft.yieldMode === 'volume';
@@ -104,4 +106,4 @@ export function YieldSection({
       </Card>
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { createDishFromTemplate } from '../../domain/catalog/dishTemplate';
@@ -37,6 +37,12 @@ export interface DraftProps {
   context: ParseContext;
 }
 
+/** The props of a memoised part: only its own `Fields`, so typing elsewhere does not render it. */
+export type DraftFieldProps<Fields extends keyof BatchDraft> = Pick<BatchDraft, Fields> & {
+  setDraft: DraftState['setDraft'];
+  context: ParseContext;
+};
+
 function createInitialDraft(
   { batch, sourceBatch, templateId, dayKey }: DraftSource,
   context: ParseContext,
@@ -63,6 +69,10 @@ export function useBatchDraft(source: DraftSource, context: ParseContext): Draft
   const [draft, setDraft] = useState(() =>
     source.storedDraft ? restoreDraft(source.storedDraft, context) : initialDraft,
   );
+  const updateDraft = useCallback(
+    (changes: Partial<BatchDraft>) => setDraft(current => ({ ...current, ...changes })),
+    [],
+  );
   const hasChanges = !areDraftsEqual(draft, initialDraft);
 
   useEffect(() => storeDraft(hasChanges ? draft : null), [draft, hasChanges, storeDraft]);
@@ -70,7 +80,7 @@ export function useBatchDraft(source: DraftSource, context: ParseContext): Draft
   return {
     draft,
     setDraft,
-    updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    updateDraft,
     initialDraft,
     hasChanges,
     deleteStoredDraft: () => storeDraft(null),
