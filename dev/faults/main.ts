@@ -1,7 +1,6 @@
 /** Syncs many households while an API worker is killed and PostgreSQL crashes. See docs/sync.md. */
 import assert from 'node:assert/strict';
 import { setMaxListeners } from 'node:events';
-import { setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { groupBy, sumBy } from '../../domain/collections';
@@ -113,7 +112,9 @@ async function runFaults(signal: AbortSignal): Promise<void> {
 
 const abortController = new AbortController();
 setMaxListeners(0, abortController.signal);
-setTimeout(() => abortController.abort(`Timeout of ${RUN_TIMEOUT_MS} ms`), RUN_TIMEOUT_MS).unref();
+void sleep(RUN_TIMEOUT_MS, `Timeout of ${RUN_TIMEOUT_MS} ms`, { ref: false }).then(reason =>
+  abortController.abort(reason),
+);
 // Aborting lets the run stop its servers and remove its files.
 for (const signalName of ['SIGINT', 'SIGTERM']) {
   process.on(signalName, () => abortController.abort(signalName));
