@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { templateFile } from '../../assets/catalog/catalogFiles';
 import { listMembers } from '../../db/members';
+import { createIngredientSource } from '../../services/ingredientSource';
 import { addMember } from '../../test/ledger/factories';
 import { renderApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
@@ -13,6 +15,18 @@ async function startWithAsha(services = {}) {
   await screen.findByText('Asha');
   return app;
 }
+
+test('start-up neither reads the catalog nor creates a search index', async () => {
+  const readFoods = jest.fn();
+  const files = Object.defineProperty({ ambiguousNames: [] }, 'foods', { get: readFoods });
+  const ingredientSource = createIngredientSource(files, templateFile);
+  jest.spyOn(ingredientSource, 'createIndex');
+
+  await startWithAsha({ ingredientSource });
+
+  expect(readFoods).not.toHaveBeenCalled();
+  expect(ingredientSource.createIndex).not.toHaveBeenCalled();
+});
 
 test('a database that fails to open is reported, and opens unchanged on retry', async () => {
   const { services, restartApp } = await startWithAsha();
