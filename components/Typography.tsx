@@ -31,6 +31,9 @@ const COLOR_CLASSES = {
   danger: 'text-danger',
 };
 
+/** Indic vowel signs reach above the Latin line heights, and iOS clips what does not fit. */
+const INDIC_SCRIPTS = /[\u0900-\u0dff]/;
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
@@ -47,9 +50,15 @@ export function Typography({
   className,
   ...textProps
 }: TypographyProps): ReactElement {
+  const isIndic = typeof textProps.children === 'string' && INDIC_SCRIPTS.test(textProps.children);
   return (
     <Text
-      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      className={clsx(
+        VARIANT_CLASSES[variant],
+        COLOR_CLASSES[color],
+        isIndic && 'leading-normal',
+        className,
+      )}
       {...textProps}
     />
   );
