@@ -14,7 +14,7 @@ import {
 import { getPortionNutrients, scaleNutrients } from '../domain/nutrition';
 import { createRow, markDeleted, markRestored, reviseRow } from '../domain/rowVersions';
 import { findBatchIncludingDeleted, requireBatch } from './batchQueries';
-import { batches, servings } from './schema';
+import { servings } from './schema';
 import { findServing, listServingsWhere } from './servingQueries';
 import { resizeStandaloneBatch } from './standaloneFoods';
 import type { LedgerStore } from './store';

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
 import { Screen } from '../../components/Screen';
 import type { InputHandle } from '../../components/ThemedInput';
@@ -36,8 +36,6 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
   const validationContext = { ...context, formats: useFormats(), batch };
   const state = useBatchDraft(source, context);
   const { draft, setDraft } = state;
-  // The suggestions must not hold up a keystroke.
-  const deferredDishName = useDeferredValue(draft.dishName);
   const guard = useUnsavedChangesGuard(state.hasChanges);
   const save = useSaveBatch({ batch, index: context.index, onSaved: closeEditor });
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -100,7 +98,7 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
         onSubmit={() => focusField('lines')}
       />
       {!batch && draft.lines.length === 0 && (
-        <DishSuggestions {...fieldProps} dishName={deferredDishName} />
+        <DishSuggestions {...fieldProps} dishName={draft.dishName} />
       )}
       {draft.lines.length > 0 && <ScaleControl {...fieldProps} scale={draft.scale} />}
       <LinesSection

@@ -10,7 +10,7 @@ import { getDayKey } from '../../domain/days';
 import { getDishKind } from '../../domain/dishKind';
 import { applyDish, createDishFromBatch, type RepeatedDish } from '../../domain/draft/batchDraft';
 import { normalizeText } from '../../domain/text';
-import { useEarlierDishes } from '../../hooks/useDishes';
+import { type EarlierDishes, useEarlierDishes } from '../../hooks/useDishes';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
 import { DishTile } from './DishTile';
@@ -18,30 +18,26 @@ import type { DraftFieldProps } from './useBatchDraft';
 
 const MAX_TEMPLATE_COUNT = 8;
 
-/** Offers the household's earlier dishes, then the templates. A choice fills the whole form. */
-export const DishSuggestions = memo(function DishSuggestionsView({
-  dishName,
+interface DishTilesProps extends DraftFieldProps<never> {
+  earlierDishes: EarlierDishes;
+}
+
+/** Renders when a lookup arrives, and not also on the keystroke that starts it. */
+const DishTiles = memo(function DishTilesView({
+  earlierDishes: { typedName, batches },
   setDraft,
   context,
-}: DraftFieldProps<'dishName'>): ReactElement | null {
+}: DishTilesProps): ReactElement | null {
   const { generateId, ingredientSource } = useServices();
   const { formatRelativeDay } = useFormats();
   const todayKey = useTodayKey();
-  const { data: batches, isError, refetch } = useEarlierDishes(dishName);
 
   function chooseDish(dish: RepeatedDish): void {
     Keyboard.dismiss();
     setDraft(draft => applyDish(draft, dish));
   }
 
-  if (isError) {
-    const action = { label: 'Try again', onPress: refetch };
-    return <NoticeBanner message="Your earlier dishes didn’t load." action={action} />;
-  }
-  if (!batches) {
-    return null;
-  }
-  const templates = findTemplates(ingredientSource.listTemplates(), dishName)
+  const templates = findTemplates(ingredientSource.listTemplates(), typedName)
     .filter(({ name }) => !batches.some(({ dishKey }) => dishKey === normalizeText(name)))
     .slice(0, MAX_TEMPLATE_COUNT);
   if (batches.length + templates.length === 0) {
@@ -76,3 +72,16 @@ export const DishSuggestions = memo(function DishSuggestionsView({
     </View>
   );
 });
+
+/** Offers the household's earlier dishes, then the templates. A choice fills the whole form. */
+export function DishSuggestions({
+  dishName,
+  ...tileProps
+}: DraftFieldProps<'dishName'>): ReactElement | undefined {
+  const { data: earlierDishes, isError, refetch } = useEarlierDishes(dishName);
+  if (isError) {
+    const action = { label: 'Try again', onPress: refetch };
+    return <NoticeBanner message="Your earlier dishes didn’t load." action={action} />;
+  }
+  return earlierDishes && <DishTiles {...tileProps} earlierDishes={earlierDishes} />;
+}
