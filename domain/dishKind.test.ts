@@ -4,7 +4,11 @@ test.each([
   ['Dal tadka', 'dal'],
   ['RAJMA', 'curry'],
   ['Aloo paratha', 'bread'],
-  ['Moong dal khichdi', 'rice'],
+  ['Moong dal khichdi', 'upma'],
+  ['Curd rice', 'rice'],
+  ['Rice kheer', 'kheer'],
+  ['Palak paneer', 'greens'],
+  ['Office lunch', 'thali'],
   ['Aloo-gobi', 'sabzi'],
   ['Masala chai', 'cup'],
   ['2 mangoes', 'fruit'],
@@ -30,4 +34,8 @@ test('an unknown dish uses its portion unit', () => {
 
 test('a keyword inside a longer word does not match', () => {
   expect(getDishKind({ dishName: 'Sundal', portionUnit: 'katori' })).toBe('curry');
+});
+
+test('an unknown food that is not from a pot is a thali', () => {
+  expect(getDishKind({ dishName: 'Tacos', batchType: 'standalone' })).toBe('thali');
 });

@@ -1,39 +1,42 @@
 import type { Batch } from './entities/batch';
 
-export type DishKind = 'dal' | 'curry' | 'rice' | 'sabzi' | 'bread' | 'cup' | 'fruit';
-
-/** The first kind with a matching word wins, so "aloo paratha" is bread and "dal khichdi" is rice. */
-const KEYWORDS: [DishKind, string][] = [
+/** The first kind with a matching word wins, so "aloo paratha" is bread and "curd rice" is rice. */
+const KEYWORDS = [
   ['cup', 'chai tea coffee kaapi lassi chaas buttermilk juice shake milkshake चाय कॉफ़ी लस्सी छाछ'],
+  ['kheer', 'kheer payasam payesh phirni sevai halwa sheera custard pudding खीर हलवा'],
+  ['idli', 'idli idly appam dhokla momo इडली'],
+  ['dosa', 'dosa dosai chilla cheela pesarattu डोसा'],
+  ['snack', 'samosa pakora pakoda vada kachori cutlet tikki namkeen snack समोसा पकौड़ा'],
   [
     'bread',
     `roti chapati chapathi phulka paratha parantha parotta naan puri poori luchi thepla bhakri
-     kulcha bhatura dosa dosai uttapam appam idli chilla cheela dhokla bread toast sandwich biscuit
-     omelette pizza atta flour रोटी चपाती पराठा पूरी डोसा इडली`,
+     kulcha bhatura uttapam bread toast sandwich biscuit omelette pizza atta flour
+     रोटी चपाती पराठा पूरी`,
   ],
-  [
-    'rice',
-    `rice chawal bhat bhaat pulao pulav biryani khichdi khichri pongal poha upma dalia oat kheer
-     payasam raita curd dahi चावल पुलाव बिरयानी खिचड़ी पोहा खीर दही`,
-  ],
+  ['poha', 'poha pohe aval पोहा'],
+  ['upma', 'upma khichdi khichri pongal dalia oat उपमा खिचड़ी दलिया'],
+  ['rice', 'rice chawal bhat bhaat pulao pulav biryani चावल पुलाव बिरयानी'],
   ['dal', 'dal daal dhal dalma sambar sambhar kadhi pappu paruppu varan amti lentil दाल सांभर कढ़ी'],
-  [
-    'curry',
-    `curry rajma chole chhole chana chickpea lobia rasam korma makhani jhol kuzhambu paneer chicken
-     usal mutton fish prawn egg soup thali meal lunch dinner राजमा छोले चना पनीर`,
-  ],
+  ['curd', 'curd dahi raita yogurt yoghurt दही रायता'],
+  ['greens', 'palak saag spinach keerai पालक साग'],
+  ['paneer', 'paneer tofu korma makhani पनीर'],
+  ['chole', 'chole chhole chana chickpea usal छोले चना'],
+  ['curry', 'curry rajma lobia rasam jhol kuzhambu chicken mutton fish prawn egg soup राजमा'],
   [
     'sabzi',
-    `sabzi sabji subzi bhaji poriyal thoran avial bharta saag salad aloo potato gobi bhindi baingan
-     palak lauki cabbage सब्ज़ी सब्जी आलू गोभी भिंडी`,
+    `sabzi sabji subzi bhaji poriyal thoran avial bharta salad aloo potato gobi bhindi baingan
+     lauki cabbage सब्ज़ी सब्जी आलू गोभी भिंडी`,
   ],
   [
     'fruit',
     `fruit banana kela apple seb mango aam orange papaya guava grape watermelon pomegranate pear
      chikoo pineapple फल केला सेब आम`,
   ],
+  ['thali', 'thali meal breakfast lunch dinner थाली'],
   ['cup', 'milk doodh दूध'],
-];
+] as const;
+
+export type DishKind = (typeof KEYWORDS)[number][0];
 
 const KEYWORD_SETS = KEYWORDS.map(([kind, words]) => ({
   kind,
@@ -60,6 +63,6 @@ export function getDishKind({
 }: DishDescription): DishKind {
   const ingredientNames = [...lines].sort((a, b) => b.grams - a.grams).map(line => line.name);
   const kindByUnit = { katori: 'curry', piece: 'bread', cup: 'cup' } as const;
-  const defaultKind = batchType === 'standalone' ? 'fruit' : kindByUnit[portionUnit];
+  const defaultKind = batchType === 'standalone' ? 'thali' : kindByUnit[portionUnit];
   return [dishName, ...ingredientNames].map(findKind).find(Boolean) ?? defaultKind;
 }

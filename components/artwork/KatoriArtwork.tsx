@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import { usePalette } from '../../theme/colors';
-import { Garnish } from './dishDrawings';
+import { Garnish } from './drawingParts';
 
 const ASPECT_RATIO = 220 / 132;
 
