@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   fitContent: { flex: 0, flexBasis: 'auto' },
   input: { borderWidth: 0, paddingHorizontal: tokens.sizes.page, paddingVertical: 4 },
-  content: { paddingHorizontal: tokens.sizes.page, paddingTop: 6, paddingBottom: 16 },
+  content: { paddingHorizontal: tokens.sizes.page, paddingTop: 6, paddingBottom: 16, flexGrow: 1 },
 });
 
 const SCROLL_PROPS = {

@@ -17,7 +17,7 @@ interface EmptyMessageProps {
 
 export function EmptyMessage({ title, message, icon, children }: EmptyMessageProps): ReactElement {
   return (
-    <View className="items-center gap-3 py-5">
+    <View className="grow items-center justify-center gap-3 py-5">
       {icon ? (
         <IconTile icon={icon} tone="primary" size="large" />
       ) : (
@@ -33,7 +33,7 @@ export function EmptyMessage({ title, message, icon, children }: EmptyMessagePro
           </Typography>
         )}
       </View>
-      {children}
+      {children && <View className="min-w-44 pt-1">{children}</View>}
     </View>
   );
 }

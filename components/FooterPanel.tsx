@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { elevation } from '../theme/elevation';
 import { useBottomInset } from '../theme/layout';
 import { useToastClearance } from './ToastProvider';
+import { CompactText } from './Typography';
 
 interface FooterPanelProps {
   /** Drops the panel's surface, for a lone button on the page background. */
@@ -23,7 +24,7 @@ export function FooterPanel({ isPlain = false, children }: FooterPanelProps): Re
       style={[{ paddingBottom }, !isPlain && elevation.pinned]}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
-      {children}
+      <CompactText>{children}</CompactText>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import {
   type ComponentRef,
   createContext,
@@ -5,8 +6,16 @@ import {
   type ReactNode,
   type RefObject,
   useRef,
+  useState,
 } from 'react';
-import { type FocusEvent, type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import {
+  type FocusEvent,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
 
 /** Leaves room for the error text under a field. */
 const FIELD_MARGIN = 40;
@@ -28,6 +37,7 @@ export function FormScrollView({ paddingBottom, children }: FormScrollViewProps)
   const focusedField = useRef<FocusTarget>(null);
   const scrollOffset = useRef(0);
   const viewportHeight = useRef(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function revealFocusedField(): void {
     const field = focusedField.current;
@@ -47,22 +57,31 @@ export function FormScrollView({ paddingBottom, children }: FormScrollViewProps)
     revealFocusedField();
   }
 
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollOffset.current = event.nativeEvent.contentOffset.y;
+    setIsScrolled(scrollOffset.current > 0);
+  }
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      contentContainerClassName="grow"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={handleLayout}
-      onContentSizeChange={revealFocusedField}
-    >
-      <FocusedFieldContext value={focusedField}>
-        <View ref={contentRef} className="grow gap-3 px-page pt-1" style={{ paddingBottom }}>
-          {children}
-        </View>
-      </FocusedFieldContext>
-    </ScrollView>
+    <>
+      {/* Marks the edge that the content passes under. */}
+      <View className={clsx('-mt-px h-px bg-border', isScrolled ? 'opacity-100' : 'opacity-0')} />
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerClassName="grow"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onLayout={handleLayout}
+        onContentSizeChange={revealFocusedField}
+      >
+        <FocusedFieldContext value={focusedField}>
+          <View ref={contentRef} className="grow gap-3 px-page pt-1" style={{ paddingBottom }}>
+            {children}
+          </View>
+        </FocusedFieldContext>
+      </ScrollView>
+    </>
   );
 }

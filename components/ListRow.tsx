@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../theme/typography';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { type TextColor, type TextVariant, Typography } from './Typography';
@@ -16,6 +17,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A badge or figure. It is part of the row's press target. */
   trailing?: ReactNode;
+  /** An icon that stays at the end of the row, also with large text. */
+  accessory?: ReactNode;
   /** A switch, stepper or button. It sits beside the press target, so each stays reachable. */
   control?: ReactNode;
   hasChevron?: boolean;
@@ -34,11 +37,28 @@ export function ListRow({
   value,
   leading,
   trailing,
+  accessory,
   control,
   hasChevron = false,
   onPress,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
+  // Large text needs the row's whole width, so the details move below and the chevron is hidden.
+  const isStacked = useIsLargeText();
+  const details = (
+    <>
+      {value !== undefined && (
+        <Typography
+          variant="secondary"
+          color="foreground-muted"
+          className={isStacked ? undefined : 'max-w-40 text-right'}
+        >
+          {value}
+        </Typography>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {leading}
@@ -51,14 +71,11 @@ export function ListRow({
             {subtitle}
           </Typography>
         )}
+        {isStacked && <View className="items-start">{details}</View>}
       </View>
-      {value !== undefined && (
-        <Typography variant="secondary" color="foreground-muted" className="max-w-40 text-right">
-          {value}
-        </Typography>
-      )}
-      {trailing}
-      {hasChevron && <Icon glyph={ChevronRight} color="foreground-muted" size={18} />}
+      {!isStacked && details}
+      {accessory}
+      {hasChevron && !isStacked && <Icon glyph={ChevronRight} color="foreground-muted" size={18} />}
     </>
   );
 

@@ -5,13 +5,13 @@ import { getNutrientUnit, nutrientLabels } from '../domain/labels';
 import type { NutrientName } from '../domain/nutrition';
 import { useFormats } from '../hooks/useFormats';
 import { ProgressRing } from './ProgressRing';
-import { Typography } from './Typography';
+import { CompactText, Typography } from './Typography';
 
 const KCAL_RING = { size: 98, strokeWidth: 9, color: 'primary' } as const;
 const MACRO_RING = { size: 50, strokeWidth: 5.5 };
 
 /** Figures have a ring around them, which does not grow with the font size. */
-const FIGURE_PROPS = { maxFontSizeMultiplier: 1.15, numberOfLines: 1, adjustsFontSizeToFit: true };
+const FIGURE_PROPS = { maxFontSizeMultiplier: 1.1, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface NutrientRingProps {
   nutrient: NutrientName;
@@ -72,14 +72,14 @@ export function NutrientRing({
         </View>
       )}
       {!isKcal && (
-        <>
+        <CompactText>
           <Typography variant="captionStrong" className="pt-1">
             {nutrientLabels[nutrient]}
           </Typography>
           <Typography variant="caption" color="foreground-muted">
             {hasTarget ? `${targetText} ${unit}` : 'grams'}
           </Typography>
-        </>
+        </CompactText>
       )}
     </View>
   );

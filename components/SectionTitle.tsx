@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../theme/typography';
 import { LinkButton } from './LinkButton';
 import { Typography } from './Typography';
 
@@ -12,8 +14,14 @@ interface SectionTitleProps {
 }
 
 export function SectionTitle({ title, detail, action }: SectionTitleProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+    <View
+      className={clsx(
+        'min-h-touch flex-row items-center justify-between gap-x-3',
+        isLargeText && 'flex-wrap pb-1',
+      )}
+    >
       <Typography role="heading" variant="heading" className="shrink py-2.5">
         {title}
       </Typography>
@@ -22,7 +30,7 @@ export function SectionTitle({ title, detail, action }: SectionTitleProps): Reac
           {detail}
         </Typography>
       )}
-      {action && <LinkButton {...action} />}
+      {action && <LinkButton {...action} className="!justify-end" />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { COMPACT_FONT_SCALE, useIsLargeText } from '../theme/typography';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -37,13 +39,15 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-tile px-3.5 py-1',
+                'grow items-center justify-center rounded-tile py-1',
+                isLargeText ? 'px-1.5' : 'px-3.5',
                 isSelected && 'bg-surface',
               )}
             >
               <Typography
                 variant="secondaryStrong"
                 color={isSelected ? 'foreground' : 'foreground-muted'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   // The library opens only from a view that has a width.
   anchor: { position: 'absolute', width: '100%', height: 0, overflow: 'hidden' },
   list: { width: LIST_WIDTH, borderWidth: 0, borderRadius: tokens.radii.card, overflow: 'hidden' },
+  listContent: { paddingBottom: 8 },
 });
 
 export function SelectField<Value extends string>({
@@ -77,7 +78,7 @@ export function SelectField<Value extends string>({
           dropdownRef.current?.close();
           onChange(option.value);
         }}
-        className="flex-row items-center gap-3 px-4 py-3.5"
+        className="flex-row items-center gap-3 px-page py-3.5"
       >
         {option.leading}
         <Typography variant={isSelected ? 'bodyBold' : 'body'} className="flex-1">
@@ -132,9 +133,10 @@ export function SelectField<Value extends string>({
         flatListProps={{
           role: 'radiogroup',
           'aria-label': label,
+          contentContainerStyle: styles.listContent,
           initialNumToRender: items.length,
           ListHeaderComponent: (
-            <Typography variant="heading" className="px-4 pb-1 pt-4">
+            <Typography variant="heading" className="px-page pb-2 pt-page">
               {label}
             </Typography>
           ),

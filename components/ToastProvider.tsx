@@ -18,7 +18,7 @@ import { useTabBarClearance } from '../theme/layout';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import type { ToastOptions } from './toast';
-import { Typography } from './Typography';
+import { CompactText, Typography } from './Typography';
 import { useKeyboardPadding } from './useKeyboard';
 
 const FOOTER_GAP = 8;
@@ -58,19 +58,21 @@ function ToastMessage({ type, text1, props, isVisible, hide }: ToastMessageProps
       style={[elevation.floating, { marginBottom }]}
     >
       <Icon glyph={type === 'danger' ? CircleAlert : CircleCheck} color="background" size={18} />
-      <Typography variant="secondary" color="background" className="flex-1 py-3">
-        {text1}
-      </Typography>
-      {action && (
-        <LinkButton
-          label={action.label}
-          color="background"
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
+      <CompactText>
+        <Typography variant="secondary" color="background" className="flex-1 py-3">
+          {text1}
+        </Typography>
+        {action && (
+          <LinkButton
+            label={action.label}
+            color="background"
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </CompactText>{' '}
     </View>
   );
 }

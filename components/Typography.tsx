@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
+
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 
 const VARIANT_CLASSES = {
   display: 'font-serif-bold text-display',
@@ -37,6 +39,22 @@ const INDIC_SCRIPTS = /[\u0900-\u0dff]/;
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
+/** As in the system's own text styles, large type grows less, so that a word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  figure: 1.5,
+  heading: 1.6,
+  itemTitle: 1.8,
+};
+
+const IsCompactContext = createContext(false);
+
+/** Caps the font scaling of all text in a pinned bar, which would otherwise cover the content. */
+export function CompactText({ children }: { children: ReactNode }): ReactElement {
+  return <IsCompactContext value>{children}</IsCompactContext>;
+}
+
 export interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
@@ -50,9 +68,11 @@ export function Typography({
   className,
   ...textProps
 }: TypographyProps): ReactElement {
+  const isCompact = useContext(IsCompactContext);
   const isIndic = typeof textProps.children === 'string' && INDIC_SCRIPTS.test(textProps.children);
   return (
     <Text
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALES[variant]}
       className={clsx(
         VARIANT_CLASSES[variant],
         COLOR_CLASSES[color],

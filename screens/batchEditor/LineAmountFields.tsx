@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FormTextField } from '../../components/FormTextField';
 import { SelectField, type SelectOption } from '../../components/SelectField';
+import { useColumnClass } from '../../components/useColumnClass';
 import { hasUnitWeight, type LineFormUnit } from '../../domain/draft/lineForm';
 import type { Ingredient } from '../../domain/entities/ingredient';
 import { listIngredientUnits } from '../../domain/lines/amount';
@@ -37,6 +38,7 @@ export function LineAmountFields({
   onSubmit,
 }: LineAmountFieldsProps): ReactElement {
   const { form, unit, changeUnit } = lineForm;
+  const columnClass = useColumnClass('basis-2/5');
   const numberFieldProps = {
     control: form.control,
     inputMode: 'decimal',
@@ -47,14 +49,14 @@ export function LineAmountFields({
 
   return (
     <>
-      <View className="flex-row items-start gap-3">
+      <View className="flex-row flex-wrap items-start gap-3">
         {unit !== 'unmeasured' && (
           <FormTextField
             {...numberFieldProps}
             name="quantity"
             label="Amount"
             autoFocus={form.getValues('quantity') === ''}
-            className="flex-1"
+            className={columnClass}
           />
         )}
         <SelectField
@@ -62,7 +64,7 @@ export function LineAmountFields({
           options={listUnitOptions(ingredient, unit)}
           value={unit}
           onChange={changeUnit}
-          className="flex-1"
+          className={columnClass}
         />
       </View>
       {hasUnitWeight(unit) && (

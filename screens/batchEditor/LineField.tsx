@@ -8,6 +8,7 @@ import type { InputHandle } from '../../components/ThemedInput';
 import { useServices } from '../../contexts/ServicesContext';
 import { appendTypedText, getListError } from '../../domain/draft/appendLines';
 import { parseTypedText } from '../../domain/draft/draftLine';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { LineReading } from './LineReading';
 import type { DraftProps } from './useBatchDraft';
 
@@ -55,6 +56,7 @@ export function LineField({
       error={getListError(list, lines.length, context.locale) ?? error}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       returnKeyType="next"
       submitBehavior="submit"
       onSubmitEditing={submitText}

@@ -9,6 +9,7 @@ import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import type { InputHandle } from '../../components/ThemedInput';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import { getDraftYield, toggleYieldMode, type YieldFields } from '../../domain/draft/draftYield';
 import type { PortionUnit } from '../../domain/entities/batch';
 import { getUnitMl } from '../../domain/units';
@@ -42,6 +43,7 @@ export const YieldSection = memo(function YieldSectionView({
     setDraft(current => ({ ...current, ...changes }));
   const { portionUnit } = draft;
   const { formatPortions } = useFormats();
+  const columnClass = useColumnClass('basis-32');
   const isVolume = draft.yieldMode === 'volume';
   const yieldKatori = getDraftYield(draft, context);
 
@@ -94,7 +96,7 @@ export const YieldSection = memo(function YieldSectionView({
             options={isVolume ? VOLUME_UNIT_OPTIONS : UNIT_OPTIONS}
             value={portionUnit}
             onChange={unit => updateDraft({ portionUnit: unit })}
-            className="grow basis-32"
+            className={columnClass}
           />
         </View>
         {yieldText !== null && (

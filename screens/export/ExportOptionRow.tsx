@@ -28,7 +28,7 @@ export function ExportOptionRow({
       title={title}
       subtitle={subtitle}
       leading={<IconTile icon={icon} tone="primary" size="regular" />}
-      trailing={
+      accessory={
         isPending ? (
           <ActivityIndicator aria-label="Preparing the file" color={palette.primary} />
         ) : (

@@ -14,7 +14,7 @@ export function DeleteIngredientButton({
   onDeleted,
 }: DeleteIngredientButtonProps): ReactElement {
   const effect = ingredient.catalogId
-    ? 'Your changes to it go, and it stays among the common ingredients.'
+    ? 'It leaves your list, with any changes you made, but stays in search.'
     : 'You will no longer find it in search.';
   return (
     <DeleteButton

@@ -8,6 +8,7 @@ import { type DayKey, getAgeInDays } from '../../domain/days';
 import type { IngredientOption } from '../../domain/search/ingredientIndex';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
+import { useIsLargeText } from '../../theme/typography';
 import { FoodIcon } from './FoodIcon';
 
 function describeLastUse(lastUsedAt: number, todayKey: DayKey): string {
@@ -35,6 +36,7 @@ export function IngredientOptionRow({
 }: IngredientOptionRowProps): ReactElement {
   const { name, kcalPer100, isApproximate } = option.ingredient;
   const todayKey = useTodayKey();
+  const isLargeText = useIsLargeText();
   const kcalText = useFormats().formatInteger(kcalPer100);
   const subtitle =
     describeOption(option, lastUsedAt ? describeLastUse(lastUsedAt, todayKey) : undefined) ||
@@ -46,7 +48,7 @@ export function IngredientOptionRow({
       subtitle={subtitle}
       leading={<FoodIcon group={option.food?.group} />}
       trailing={
-        <View className="items-end">
+        <View className={isLargeText ? 'flex-row items-baseline gap-2' : 'items-end'}>
           <Typography variant="bodyBold">{isApproximate ? `~${kcalText}` : kcalText}</Typography>
           <Typography variant="caption" color="foreground-muted">
             kcal/100 g

@@ -7,6 +7,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import { convertToPer100 } from '../../domain/ingredientForm';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import { parseNumber } from '../../domain/numbers';
@@ -41,6 +42,7 @@ export function NutrientFields({
   const isPerServing = basis === 'perServing';
   const servingGrams = parseNumber(servingText, locale);
   const kcal = parseNumber(kcalText, locale);
+  const columnClass = useColumnClass('basis-2/5');
   const numberFieldProps = { control, inputMode: 'decimal', submitBehavior: 'submit' } as const;
 
   return (
@@ -78,7 +80,7 @@ export function NutrientFields({
                 suffix={getNutrientUnit(nutrient)}
                 returnKeyType={nextNutrient ? 'next' : 'done'}
                 onSubmitEditing={() => (nextNutrient ? form.setFocus(nextNutrient) : onSubmit())}
-                className="grow basis-2/5"
+                className={columnClass}
               />
             );
           })}

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import type { Ingredient } from '../../domain/entities/ingredient';
 import { householdUnits } from '../../domain/units';
 import type { IngredientForm } from './useIngredientForm';
@@ -15,12 +16,13 @@ interface UnitWeightFieldsProps extends Pick<Ingredient, 'unitGrams'> {
 
 export function UnitWeightFields({ form, unitGrams }: UnitWeightFieldsProps): ReactElement {
   const units = householdUnits.filter(unit => unit === 'piece' || unit in unitGrams);
+  const columnClass = useColumnClass('basis-2/5');
   const fieldProps = {
     control: form.control,
     suffix: 'g',
     inputMode: 'decimal',
     returnKeyType: 'done',
-    className: 'grow basis-2/5',
+    className: columnClass,
   } as const;
 
   return (

@@ -15,6 +15,7 @@ import {
 } from '../../domain/mealDraft';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface BatchTileProps {
   dish: MealDish;
@@ -51,7 +52,7 @@ export function BatchTile({
       onPress={onPress}
       className={clsx(
         'items-center rounded-card border-2 py-2',
-        isWide ? 'flex-row gap-3 pl-3 pr-10' : 'px-1',
+        isWide ? 'flex-row gap-3 pl-3 pr-14' : 'px-1',
         isFocused ? 'border-primary bg-primary-muted' : 'border-surface bg-surface',
       )}
       style={{ width }}
@@ -73,7 +74,11 @@ export function BatchTile({
             hasError ? 'bg-danger' : 'bg-primary',
           )}
         >
-          <Typography variant="captionBold" color="on-primary">
+          <Typography
+            variant="captionBold"
+            color="on-primary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {hasError ? '!' : formatDecimal(katoris)}
           </Typography>
         </View>

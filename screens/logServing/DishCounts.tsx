@@ -7,11 +7,16 @@ import { EmptyMessage } from '../../components/EmptyMessage';
 import { Section } from '../../components/Section';
 import { sumDishKatoris, VISITORS_KEY } from '../../domain/mealDraft';
 import { useActiveMembers } from '../../hooks/useMembers';
+import { useIsLargeText } from '../../theme/typography';
 import { MemberCountRow } from './MemberCountRow';
 import type { MealDraft } from './useMealDraft';
 
+/** In large text, a longer name would push the members out of view. Its tile still shows it. */
+const MAX_TITLE_NAME_LENGTH = 24;
+
 export function DishCounts({ draft }: { draft: MealDraft }): ReactElement {
   const members = useActiveMembers();
+  const isLargeText = useIsLargeText();
   const dish = draft.focusedDish;
   if (!dish) {
     return (
@@ -25,12 +30,17 @@ export function DishCounts({ draft }: { draft: MealDraft }): ReactElement {
     );
   }
 
+  const { dishName } = dish.batch;
+  const isNameTooLong = isLargeText && dishName.length > MAX_TITLE_NAME_LENGTH;
   const action =
     sumDishKatoris(dish) > 0
       ? { label: 'Clear', onPress: draft.clearCounts }
       : { label: 'As usual', onPress: draft.fillUsualCounts };
   return (
-    <Section title={`Who had ${dish.batch.dishName}?`} action={action}>
+    <Section
+      title={`Who had ${isNameTooLong ? 'this' : dishName}?`}
+      action={action}
+    >
       <DividedList key={dish.batch.id}>
         {[...members, null].map(member => {
           const memberKey = member?.id ?? VISITORS_KEY;

@@ -5,10 +5,10 @@ import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import { nutrientNames } from '../../domain/nutrition';
 import { targetFieldByNutrient } from '../../domain/targets';
-import { useIsLargeText } from '../../theme/typography';
 import type { MemberForm } from './useMemberForm';
 
 interface MemberFormFieldsProps {
@@ -17,7 +17,7 @@ interface MemberFormFieldsProps {
 }
 
 export function MemberFormFields({ form, onSubmit }: MemberFormFieldsProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const columnClass = useColumnClass('basis-2/5');
   return (
     <>
       <FormTextField
@@ -48,7 +48,7 @@ export function MemberFormFields({ form, onSubmit }: MemberFormFieldsProps): Rea
                   onSubmitEditing={() =>
                     nextNutrient ? form.setFocus(targetFieldByNutrient[nextNutrient]) : onSubmit()
                   }
-                  className={isLargeText ? 'basis-full' : 'grow basis-2/5'}
+                  className={columnClass}
                 />
               );
             })}

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { FormTextField } from '../../components/FormTextField';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import { nutrientLabels } from '../../domain/labels';
 import { macroNames } from '../../domain/nutrition';
 import type { FoodEntry } from './useFoodEntry';
 
 export function TypedFoodFields({ form }: { form: FoodEntry['typedForm'] }): ReactElement {
+  const columnClass = useColumnClass('basis-24');
   return (
     <>
       <FormTextField
@@ -37,7 +39,7 @@ export function TypedFoodFields({ form }: { form: FoodEntry['typedForm'] }): Rea
             suffix="g"
             inputMode="decimal"
             returnKeyType="done"
-            className="grow basis-24"
+            className={columnClass}
           />
         ))}
       </View>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyMessage } from '../../components/EmptyMessage';
@@ -17,9 +16,7 @@ export function FailureScreen({ title, message, onRetry }: FailureScreenProps): 
   useHideSplashScreen();
   return (
     <Screen>
-      <View className="grow justify-center">
-        <EmptyMessage title={title} message={message} />
-      </View>
+      <EmptyMessage title={title} message={message} />
       <Button label="Try again" onPress={onRetry} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -55,14 +56,17 @@ export function KitchenBatchRow({
 
   return (
     <View>
-      <View className="flex-row items-center gap-2">
+      <View className={isLargeText ? undefined : 'flex-row items-center gap-2'}>
         <Touchable
           label={[batch.dishName, ageText, ...details, statusText].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id, dayKey })}
-          className="flex-1 flex-row items-center gap-2.5 py-3"
+          className={clsx(
+            'gap-2.5 py-3',
+            isLargeText ? 'items-start' : 'flex-1 flex-row items-center',
+          )}
         >
           {!isLargeText && <DishArtwork kind={getDishKind(batch)} size={artworkSize} />}
-          <View className="flex-1">
+          <View className={isLargeText ? 'w-full' : 'flex-1'}>
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Typography variant="itemTitle" className="shrink">
                 {batch.dishName}
@@ -89,6 +93,7 @@ export function KitchenBatchRow({
             accessibilityLabel={`Serve ${batch.dishName}`}
             variant="tonal"
             size="small"
+            className={isLargeText ? 'pb-3' : undefined}
             onPress={() =>
               navigation.navigate('LogServing', { batchId: batch.id, dayKey, memberId })
             }

@@ -26,7 +26,7 @@ function KcalBalance({ kcal, kcalTarget, isToday }: KcalBalanceProps): ReactElem
   const difference = kcalTarget - Math.round(kcal);
   const underText = isToday ? 'to go' : 'under';
   return (
-    <Typography variant="secondary" color="foreground-muted">
+    <Typography variant="secondary" color="foreground-muted" className="py-1">
       <Typography variant="secondaryBold">{formatInteger(Math.abs(difference))}</Typography>
       {` kcal ${difference < 0 ? 'over' : underText}`}
     </Typography>

@@ -30,7 +30,7 @@ export function BenefitList({ isActive }: { isActive: boolean }): ReactElement {
           titleVariant="bodyBold"
           subtitle={subtitle}
           leading={<IconTile icon={icon} tone="primary" size="regular" />}
-          trailing={isActive && <Icon glyph={Check} color="success" />}
+          accessory={isActive && <Icon glyph={Check} color="success" />}
         />
       ))}
     </DividedList>
