@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderComponent } from '../test/renderComponent';
 import { pressButton } from '../test/screenActions';
@@ -16,7 +16,7 @@ test('Android’s back button closes the sheet without confirming', async () => 
 
   await fireEvent(screen.getByLabelText('Delete Dal?'), 'requestClose');
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   expect(onConfirm).not.toHaveBeenCalled();
 });
 

@@ -38,7 +38,7 @@ export function ConfirmationSheet({
       isOpen={isOpen}
       title={title}
       onClose={onClose}
-      footer={
+      footer={dismissSheet => (
         <>
           <FieldError message={error} />
           <Button
@@ -47,9 +47,9 @@ export function ConfirmationSheet({
             isPending={isPending}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          <Button label={cancelLabel} variant="secondary" onPress={dismissSheet} />
         </>
-      }
+      )}
     >
       <Typography color="foreground-muted">{message}</Typography>
       {children}

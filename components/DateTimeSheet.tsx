@@ -41,7 +41,7 @@ export function DateTimeSheet({
   });
 
   return (
-    <Sheet {...sheetProps} footer={<Button label="Done" onPress={sheetProps.onClose} />}>
+    <Sheet {...sheetProps} footer={dismissSheet => <Button label="Done" onPress={dismissSheet} />}>
       <DividedList>
         <ListRow
           title="Day"

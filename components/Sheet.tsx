@@ -1,35 +1,36 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../theme/layout';
-import { TRANSITION_TIMING } from '../theme/motion';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { useRegisterOpenSheet } from './openSheets';
-import { Typography } from './Typography';
+import { CompactText, Typography } from './Typography';
 import { useKeyboardPadding } from './useKeyboard';
+import { useSheetMotion } from './useSheetMotion';
 
-const SLIDE_DISTANCE = 80;
 const TOP_GAP = 24;
 const CONTENT_PADDING = 8;
 
 interface SheetProps {
   isOpen: boolean;
   title: string;
-  /** Called by the close button, a press outside the sheet and Android's back button. */
+  /** Called once the close button, a swipe, a press outside or Android's back has slid it out. */
   onClose: () => void;
-  /** Stays above the keyboard. */
-  footer?: ReactNode;
+  /** Stays above the keyboard. A function receives the close button's handler. */
+  footer?: ReactNode | ((dismissSheet: () => void) => ReactNode);
   /** Pass false if a child is a virtualised list. The sheet then takes the full height. */
   isScrollable?: boolean;
   children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  layer: { flex: 1, justifyContent: 'flex-end' },
   fitContent: { flexShrink: 1 },
   fullHeight: { flex: 1 },
 });
@@ -44,12 +45,8 @@ function OpenSheet({
   useRegisterOpenSheet();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + useKeyboardPadding();
-  const progress = useSharedValue(0);
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
-  }));
-  useEffect(() => progress.set(withTiming(1, TRANSITION_TIMING)), [progress]);
+  const { scrimStyle, panelStyle, measurePanel, dragGesture, isDismissing, dismissSheet } =
+    useSheetMotion(onClose);
 
   return (
     // The modal has no transition of its own: iOS cannot present the next sheet during one.
@@ -58,33 +55,60 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismissSheet}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-scrim/60" onPress={onClose} />
-      </Animated.View>
-      <View style={[styles.layer, { paddingTop: insets.top + TOP_GAP }]}>
-        <Animated.View style={[isScrollable ? styles.fitContent : styles.fullHeight, panelStyle]}>
+      {/* On Android, a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView style={[styles.layer, { paddingTop: insets.top + TOP_GAP }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="flex-1 bg-scrim/60"
+            onPress={dismissSheet}
+          />
+        </Animated.View>
+        <Animated.View
+          style={[isScrollable ? styles.fitContent : styles.fullHeight, panelStyle]}
+          onLayout={measurePanel}
+        >
           <View
             className="shrink grow rounded-t-sheet bg-background"
             style={{ paddingBottom }}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={dismissSheet}
           >
-            <View className="flex-row items-center gap-2 pb-1 pl-page pr-2 pt-3">
-              <Typography role="heading" variant="heading" className="flex-1 py-2">
-                {title}
-              </Typography>
-              <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
-            </View>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} className="pb-1 pt-2">
+                <View className="h-1 w-9 self-center rounded-full bg-border-strong/50" />
+                <View className="flex-row items-center gap-2 pl-page pr-2">
+                  <Typography
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    className="flex-1 py-2"
+                  >
+                    {title}
+                  </Typography>
+                  <IconButton icon={X} label="Close" variant="plain" onPress={dismissSheet} />
+                </View>
+              </View>
+            </GestureDetector>
             {isScrollable ? (
               <FormScrollView paddingBottom={CONTENT_PADDING}>{children}</FormScrollView>
             ) : (
               <View className="flex-1">{children}</View>
             )}
-            {footer && <View className="gap-2.5 px-page pt-2">{footer}</View>}
+            {footer && (
+              <View className="gap-2.5 px-page pt-2">
+                <CompactText>
+                  {typeof footer === 'function' ? footer(dismissSheet) : footer}
+                </CompactText>
+              </View>
+            )}
           </View>
         </Animated.View>
-      </View>
+        {/* Blocks presses while the sheet slides out. */}
+        {isDismissing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
