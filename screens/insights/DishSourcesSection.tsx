@@ -42,8 +42,8 @@ export function DishSourcesSection({
           <View key={serving.id} accessible className="flex-row items-center gap-3 py-2.5">
             <DishArtwork kind={getDishKind(serving)} size={34} />
             <View className="flex-1 gap-1.5">
-              <View className="flex-row items-center gap-3">
-                <Typography variant="secondaryStrong" className="flex-1">
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                <Typography variant="secondaryStrong" className="shrink">
                   {serving.dishName}
                 </Typography>
                 <Typography variant="secondaryBold">

@@ -62,7 +62,7 @@ export function IntakeCard({
         <EmptyMessage
           icon={ChartColumn}
           title={`No servings in this ${period.unit}`}
-          message="Each day that you log shows here as a bar."
+          message="Log a serving, and its day shows here as a bar."
         />
       )}
     </Card>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,7 +31,7 @@ function AxisLabels({ days, unit }: Pick<IntakeChartProps, 'days' | 'unit'>): Re
   const isWeek = unit === 'week';
   const step = isWeek ? 1 : DAYS_PER_MONTH_LABEL;
   return (
-    <View aria-hidden className="flex-row">
+    <View aria-hidden className={clsx('flex-row', !isWeek && 'mx-2.5')}>
       {days.map(
         ({ dayKey }, index) =>
           index % step === 0 && (
@@ -73,13 +74,14 @@ export function IntakeChart({ member, days, nutrient, unit }: IntakeChartProps):
   }
 
   return (
-    <View className="gap-1.5">
-      <Typography variant="caption" color="foreground-muted" className="text-right">
+    // The negative margin gives a week's columns 44 points each on a 360-point screen.
+    <View className="-mx-2.5 gap-1.5">
+      <Typography variant="caption" color="foreground-muted" className="pr-2.5 text-right">
         {latestTarget
           ? `Target ${formatInteger(latestTarget)} ${unitLabel}`
           : `Highest ${formatInteger(Math.max(...bars.map(bar => bar.value)))} ${unitLabel}`}
       </Typography>
-      <View className="h-28 flex-row">
+      <View className={clsx('h-28 flex-row', unit === 'month' && 'mx-2.5')}>
         <TargetLine fractions={bars.map(({ target }) => target / maxValue)} />
         {bars.map((bar, index) => (
           <DayBar

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { RowSeparator } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
+import { useColumnClass } from '../../components/useColumnClass';
 import { getDishKind } from '../../domain/dishKind';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { formatCount, pluralizeNoun } from '../../domain/formats';
@@ -18,8 +20,9 @@ import { useFormats } from '../../hooks/useFormats';
 const MAX_DISCARDED_DISH_COUNT = 3;
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
+  const columnClass = useColumnClass('basis-20');
   return (
-    <View accessible className="grow basis-20 items-center">
+    <View accessible className={clsx('items-center', columnClass)}>
       <Typography variant="figure">{value}</Typography>
       <Typography variant="caption" color="foreground-muted" className="text-center">
         {label}
