@@ -82,6 +82,19 @@ describe('saving', () => {
 
     expect(getDayKey(batch.cookedAt)).toBe('2027-01-08');
   });
+
+  test('a pot that is moved to a past day is served on that day', async () => {
+    await enterDal();
+    await pressButton(/^Cooked, Today/);
+    await pressButton(/^Day,/);
+    await pickDateTime(new Date(2027, 0, 9));
+    await pressButton('Done');
+    await pressButton('Save pot');
+    await screen.findByText(/^Whole pot/);
+    await pressButton('Log serving');
+
+    expect(await findButton(/^When, Yesterday/)).toBeOnTheScreen();
+  });
 });
 
 describe('yield', () => {

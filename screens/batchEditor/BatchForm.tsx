@@ -7,6 +7,7 @@ import { showToast } from '../../components/toast';
 import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { useServices } from '../../contexts/ServicesContext';
+import { getDayKey } from '../../domain/days';
 import { appendTypedText } from '../../domain/draft/appendLines';
 import { type DraftField, draftFields, validateDraft } from '../../domain/draft/validateDraft';
 import type { ParseContext } from '../../domain/lines/parsedLine';
@@ -30,7 +31,7 @@ interface BatchFormProps {
 }
 
 export function BatchForm({ header, source, context }: BatchFormProps): ReactElement {
-  const { batch, storedDraft, dayKey } = source;
+  const { batch, storedDraft } = source;
   const navigation = useNavigation();
   const { generateId } = useServices();
   const validationContext = { ...context, formats: useFormats(), batch };
@@ -49,6 +50,7 @@ export function BatchForm({ header, source, context }: BatchFormProps): ReactEle
   const shownErrors = isSubmitted ? errors : undefined;
 
   function closeEditor(batchId: string): void {
+    const dayKey = getDayKey(draft.cookedAt);
     state.deleteStoredDraft();
     guard.allowExit();
     navigation.dispatch(

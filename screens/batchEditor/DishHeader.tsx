@@ -7,6 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { type InputHandle, ThemedInput } from '../../components/ThemedInput';
 import { getDishKind } from '../../domain/dishKind';
 import { isResolvedLine } from '../../domain/draft/draftLine';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { DraftState } from './useBatchDraft';
 
 /** A longer name is set in smaller type, so that more of it fits. */
@@ -38,10 +39,14 @@ export function DishHeader({ state, inputRef, error, onSubmit }: DishHeaderProps
           placeholder="What’s cooking?"
           variant={draft.dishName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'figure'}
           value={draft.dishName}
-          onChangeText={dishName => updateDraft({ dishName })}
+          // The field is multiline only so that a long name wraps.
+          multiline
+          scrollEnabled={false}
+          onChangeText={text => updateDraft({ dishName: text.replace(/[\r\n]+/g, ' ') })}
           accessibilityHint={error}
           autoFocus={isBlank}
           autoCorrect={false}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={onSubmit}

@@ -160,6 +160,26 @@ describe('the line editor', () => {
     expect(await findButton('Rice, 2 cups · 320 g, 1,152 kcal')).toBeOnTheScreen();
   });
 
+  test('keeps an edited amount if the user closes it and then chooses Keep editing', async () => {
+    await enterDal();
+    await pressButton(/^Lentils,/);
+    await fillFields({ Amount: '300' });
+    await fireEvent(screen.getByLabelText('Edit ingredient'), 'requestClose');
+    await pressButton('Keep editing');
+    await pressButton('Done');
+
+    expect(await findButton(/^Lentils, 300 g/)).toBeOnTheScreen();
+  });
+
+  test('closes without a question if nothing was edited', async () => {
+    await enterDal();
+    await pressButton(/^Lentils,/);
+    await fireEvent(screen.getByLabelText('Edit ingredient'), 'requestClose');
+    await waitFor(() => expect(screen.queryByText('Edit ingredient')).toBeNull());
+
+    expect(screen.queryByText('Discard this change?')).toBeNull();
+  });
+
   test('removes the line', async () => {
     await enterDal();
     await pressButton(/^Lentils,/);

@@ -37,7 +37,7 @@ export function useLineForm(subject: LineSubject, context: ParseContext): LineFo
 
   function changeUnit(unit: LineFormUnit): void {
     const defaultValue = formatDefaultUnitGrams(unit, subject.ingredient, { ...context, formats });
-    form.setValue('unit', unit);
+    form.setValue('unit', unit, { shouldDirty: true });
     form.setValue('gramsPerUnit', defaultValue);
     form.clearErrors();
   }
