@@ -26,10 +26,22 @@ body,
   scrollbar-width: none;
 }
 
-/* A phone draws no focus ring on a text field. */
+/* A phone draws no focus ring on a text field, or on the first button of a sheet. */
 input:focus,
-textarea:focus {
+textarea:focus,
+[aria-modal] :focus {
   outline: none;
+}
+
+/* On a phone, a multiline field without a height grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* fontScale.ts sets the attribute and both variables. */
+[data-font-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
 }
 
 /* A desktop browser has no insets, so they are set on the element that the app measures. */

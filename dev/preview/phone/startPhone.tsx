@@ -10,6 +10,7 @@ import type { Services } from '../../../services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { openBrowserSqlExecutor } from './browserSqlExecutor';
+import { applyFontScale } from './fontScale';
 import { loadFonts } from '../loadFonts';
 import { PhoneControls } from './phoneControls';
 import { browserKeychain, browserKeyValueStore } from './storage';
@@ -42,6 +43,7 @@ export async function startPhone(
   window.parent.postMessage('phoneStarted', location.origin);
   await loadFonts();
   showSystemBars();
+  applyFontScale(Number(new URLSearchParams(location.search).get('fontScale') ?? 1));
   const services = { ...createBrowserServices(window.phone), ...replacedServices };
   createRoot(container).render(<App services={services} />);
 }

@@ -14,9 +14,11 @@ const phoneSizes = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
+const fontScales = [1, 1.3, 1.5, 2];
 
 export function Workbench(): ReactElement {
   const [sizeIndex, setSizeIndex] = useState(0);
+  const [fontScale, setFontScale] = useState(1);
   const [launchCount, setLaunchCount] = useState(0);
   const [isInstalling, setIsInstalling] = useState(false);
   const [phone, setPhone] = useState<PhoneControls | null>(null);
@@ -48,7 +50,9 @@ export function Workbench(): ReactElement {
   return (
     <main className="workbench">
       <div className="phone" style={phoneSizes[sizeIndex]}>
-        {!isInstalling && <iframe key={launchCount} title="Degchi" src="/" />}
+        {!isInstalling && (
+          <iframe key={launchCount} title="Degchi" src={`/?fontScale=${fontScale}`} />
+        )}
       </div>
       <aside>
         <h1>Degchi preview</h1>
@@ -60,6 +64,14 @@ export function Workbench(): ReactElement {
             <select value={sizeIndex} onChange={event => setSizeIndex(Number(event.target.value))}>
               {phoneSizes.map(({ width, height }, index) => (
                 <option key={width} value={index}>{`${width} × ${height}`}</option>
+              ))}
+            </select>
+          </label>
+          <label>
+            Font size
+            <select value={fontScale} onChange={event => setFontScale(Number(event.target.value))}>
+              {fontScales.map(scale => (
+                <option key={scale} value={scale}>{`${scale * 100}%`}</option>
               ))}
             </select>
           </label>

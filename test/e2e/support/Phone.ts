@@ -9,14 +9,16 @@ import { TEST_NOW } from '../../ledger/testStore';
 /** One simulated phone: a browser context with its own storage. */
 export class Phone {
   readonly page: Page;
+  readonly fontScale: number;
 
-  constructor(page: Page) {
+  constructor(page: Page, fontScale = 1) {
     this.page = page;
+    this.fontScale = fontScale;
   }
 
   /** Starts the app on whatever the phone has stored. A new phone opens on Welcome. */
   async launch() {
-    await this.page.goto('/');
+    await this.page.goto(`/?fontScale=${this.fontScale}`);
     await expect(this.page.locator('#splash')).toHaveCount(0, { timeout: 60_000 });
   }
 

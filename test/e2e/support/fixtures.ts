@@ -20,6 +20,8 @@ async function prepareContext(context: BrowserContext, consoleErrors: string[]) 
 interface Fixtures {
   /** The test fails unless this is empty at its end. Clear it after an error that is expected. */
   consoleErrors: string[];
+  /** The phone's font size setting. 2 is 200%. */
+  fontScale: number;
   /** The phone that shows `page`. */
   phone: Phone;
   secondPhone: Phone;
@@ -35,8 +37,9 @@ export const test = baseTest.extend<Fixtures>({
     await prepareContext(context, consoleErrors);
     await provide(context);
   },
-  phone: async ({ page }, provide) => {
-    await provide(new Phone(page));
+  fontScale: [Number(process.env.FONT_SCALE ?? 1), { option: true }],
+  phone: async ({ page, fontScale }, provide) => {
+    await provide(new Phone(page, fontScale));
   },
   secondPhone: async ({ browser, consoleErrors }, provide) => {
     const context = await browser.newContext();
