@@ -9,7 +9,7 @@ import { type TextColor, Typography } from './Typography';
 
 const VARIANTS = {
   primary: { surfaceClass: 'bg-primary', color: 'on-primary' },
-  secondary: { surfaceClass: 'border border-border bg-surface', color: 'foreground' },
+  secondary: { surfaceClass: 'border border-border-strong/40 bg-surface', color: 'foreground' },
   tonal: { surfaceClass: 'bg-primary-muted', color: 'primary' },
   danger: { surfaceClass: 'bg-danger-muted', color: 'danger' },
 } satisfies Record<string, { surfaceClass: string; color: TextColor }>;

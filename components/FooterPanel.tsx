@@ -20,7 +20,10 @@ export function FooterPanel({ isPlain = false, children }: FooterPanelProps): Re
 
   return (
     <View
-      className={clsx('gap-2.5 px-page', isPlain ? 'pt-2' : 'rounded-t-sheet bg-surface pt-4')}
+      className={clsx(
+        'gap-2.5 px-page',
+        isPlain ? 'pt-2' : 'rounded-t-sheet border-t border-border bg-surface pt-4',
+      )}
       style={[{ paddingBottom }, !isPlain && elevation.pinned]}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >

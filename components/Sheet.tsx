@@ -72,7 +72,7 @@ function OpenSheet({
           onLayout={measurePanel}
         >
           <View
-            className="shrink grow rounded-t-sheet bg-background"
+            className="shrink grow rounded-t-sheet border-t border-border bg-background"
             style={{ paddingBottom }}
             onAccessibilityEscape={dismissSheet}
           >

@@ -14,7 +14,7 @@ const BENEFITS = [
   {
     icon: UsersRound,
     title: `Up to ${MEMBER_LIMITS.plus} members`,
-    subtitle: `Free has ${MEMBER_LIMITS.free}`,
+    subtitle: `The free plan has ${MEMBER_LIMITS.free}`,
   },
   { icon: CloudCheck, title: 'Cloud backup', subtitle: 'Get your ledger back on a new phone' },
   { icon: RefreshCw, title: 'Sync between phones', subtitle: 'See what is left on every phone' },
