@@ -9,7 +9,10 @@ import { useTabBarClearance } from '../../theme/layout';
 import { LedgerDayTitle } from './LedgerDayTitle';
 import { LedgerEntryRow } from './LedgerEntryRow';
 
+const NOTICE_ITEM = { key: 'notice' } as const;
+
 type ListItem =
+  | typeof NOTICE_ITEM
   | { key: string; day: LedgerDay }
   | { key: string; entry: LedgerEntry; isFirst: boolean; isLast: boolean };
 
@@ -21,26 +24,29 @@ interface LedgerListProps {
 }
 
 /** Each row is its own item, so the list recycles rows instead of whole days. */
-function listDayItems(day: LedgerDay): ListItem[] {
+function listDayItems(day: LedgerDay, dayIndex: number): ListItem[] {
   const entryItems = day.entries.map((entry, index) => ({
     key: entry.row.id,
     entry,
     isFirst: index === 0,
     isLast: index === day.entries.length - 1,
   }));
-  return [{ key: day.dayKey, day }, ...entryItems];
+  // The list loads more at its end, so a notice in its footer would never come into view.
+  return [{ key: day.dayKey, day }, ...entryItems, ...(dayIndex === 0 ? [NOTICE_ITEM] : [])];
 }
 
 function getItemType(item: ListItem): string {
-  return 'day' in item ? 'day' : item.entry.type;
+  if ('entry' in item) {
+    return item.entry.type;
+  }
+  return 'day' in item ? 'day' : 'notice';
 }
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
-  return 'day' in item ? (
-    <LedgerDayTitle day={item.day} />
-  ) : (
-    <LedgerEntryRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />
-  );
+  if ('entry' in item) {
+    return <LedgerEntryRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />;
+  }
+  return 'day' in item ? <LedgerDayTitle day={item.day} /> : <MedicalNotice />;
 }
 
 export function LedgerList({
@@ -69,7 +75,7 @@ export function LedgerList({
       ListFooterComponent={
         <View className="px-page" style={{ paddingBottom }}>
           {hasPageError && <LoadFailure onRetry={onLoadNextPage} />}
-          <MedicalNotice />
+          {days.length === 0 && <MedicalNotice />}
         </View>
       }
     />
