@@ -75,6 +75,18 @@ describe('a typed line', () => {
     expect(await screen.findByText(/^2 pieces/)).toBeOnTheScreen();
   });
 
+  test('uses the food that was chosen for the same name before', async () => {
+    await openForm();
+    await fillFields({ [LINE_FIELD]: '2 qwzx' });
+    await pressButton('Search…');
+    await fillFields({ 'Ingredient name': 'guava' });
+    await pressButton(/^Guava/, 'Log 1 serving', 'Log serving', 'Something not from a pot');
+
+    await fillFields({ [LINE_FIELD]: '3 qwzx' });
+
+    expect(await screen.findByText(/^3 pieces/)).toBeOnTheScreen();
+  });
+
   test('is not discarded without a question', async () => {
     await openForm();
 

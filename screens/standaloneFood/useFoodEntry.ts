@@ -17,6 +17,7 @@ import type { ParseContext, ParsedLine } from '../../domain/lines/parsedLine';
 import { parseLine } from '../../domain/lines/parseLine';
 import type { StandaloneFood } from '../../domain/standaloneFood';
 import { useFormats } from '../../hooks/useFormats';
+import { useSaveCorrection } from '../../hooks/useParseContext';
 
 export type EntryMode = 'line' | 'typed';
 
@@ -50,6 +51,7 @@ const BLANK_LINE: LineState = { text: '', parsedLine: null, food: null };
 export function useFoodEntry(context: ParseContext, initialFood?: StandaloneFood): FoodEntry {
   const { generateId } = useServices();
   const formats = useFormats();
+  const { mutate: saveCorrection } = useSaveCorrection();
   const toLineState = (food: StandaloneFood): LineState => ({
     text: toFoodText(food, formats),
     parsedLine: null,
@@ -75,6 +77,14 @@ export function useFoodEntry(context: ParseContext, initialFood?: StandaloneFood
     setIsLineRejected(false);
   }
 
+  function correctParsedLine(change: LineChange): void {
+    const { text, parsedLine } = line;
+    if (parsedLine && change.ingredient) {
+      saveCorrection({ phrase: parsedLine.phrase, ingredientId: change.ingredient.id });
+    }
+    setParsedLine(text, parsedLine && correctLine(parsedLine, change, context));
+  }
+
   return {
     context,
     mode,
@@ -90,8 +100,7 @@ export function useFoodEntry(context: ParseContext, initialFood?: StandaloneFood
       setMode(nextMode);
     },
     changeLineText: text => setParsedLine(text, text.trim() ? parseLine(text, context) : null),
-    correctParsedLine: change =>
-      setParsedLine(line.text, line.parsedLine && correctLine(line.parsedLine, change, context)),
+    correctParsedLine,
     fillFood: food => {
       setMode(food.line ? 'line' : 'typed');
       setLine(food.line ? toLineState(food) : BLANK_LINE);
