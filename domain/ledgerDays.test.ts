@@ -11,6 +11,15 @@ function buildPage(...dayAndHourPairs: [number, number][]) {
   return { batches: [], servings };
 }
 
+test('a serving at 00:30 in India is listed under the local date', () => {
+  const [serving] = buildPage([11, 0]).servings;
+  const servedAt = Date.parse('2027-01-11T00:30:00+05:30');
+
+  const days = groupByDay({ batches: [], servings: [{ ...serving, servedAt }] });
+
+  expect(days).toMatchObject([{ dayKey: '2027-01-11' }]);
+});
+
 test('merging pages that share a day equals grouping all their rows at once', () => {
   const firstPage = buildPage([10, 13], [8, 13]);
   const secondPage = buildPage([10, 20], [9, 8], [7, 13]);

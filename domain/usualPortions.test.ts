@@ -6,7 +6,7 @@ function buildServing(memberId, katoris, hour, minute = 0) {
   return { memberId, katoris, servedAt: new Date(2027, 0, 9, hour, minute).getTime() };
 }
 
-function suggest(lastMealPortions, remainingKatoris, portionUnit = 'katori') {
+function suggestCounts(lastMealPortions, remainingKatoris, portionUnit = 'katori') {
   return suggestPortions({
     lastMealPortions,
     remainingKatoris,
@@ -41,28 +41,28 @@ describe('getLastMealPortions', () => {
 
 describe('suggestPortions', () => {
   test('keeps usual portions that fit exactly', () => {
-    expect(suggest({ asha: 1, ravi: 2 }, 3)).toEqual({
+    expect(suggestCounts({ asha: 1, ravi: 2 }, 3)).toEqual({
       portions: { asha: 1, ravi: 2 },
       isLowered: false,
     });
   });
 
   test('lowers the largest counts first', () => {
-    expect(suggest({ asha: 1.5, ravi: 2.5, meera: 0.5 }, 3)).toEqual({
+    expect(suggestCounts({ asha: 1.5, ravi: 2.5, meera: 0.5 }, 3)).toEqual({
       portions: { asha: 1.5, ravi: 1, meera: 0.5 },
       isLowered: true,
     });
   });
 
   test('offers 0.5 when 0.5 is left and the usual portion is 1', () => {
-    expect(suggest({ asha: 1 }, 0.5).portions).toEqual({ asha: 0.5 });
+    expect(suggestCounts({ asha: 1 }, 0.5).portions).toEqual({ asha: 0.5 });
   });
 
   test('keeps pieces whole', () => {
-    expect(suggest({ asha: 3, ravi: 4 }, 5, 'piece').portions).toEqual({ asha: 3, ravi: 2 });
+    expect(suggestCounts({ asha: 3, ravi: 4 }, 5, 'piece').portions).toEqual({ asha: 3, ravi: 2 });
   });
 
   test('gives 1 to the default member if the dish has no history', () => {
-    expect(suggest({}, 4)).toEqual({ portions: { ravi: 1 }, isLowered: false });
+    expect(suggestCounts({}, 4)).toEqual({ portions: { ravi: 1 }, isLowered: false });
   });
 });

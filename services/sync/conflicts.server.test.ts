@@ -20,7 +20,8 @@ const readOnBoth = (phones, read) => Promise.all(phones.map(({ store }) => read(
 let phone, otherPhone, batchId;
 
 const syncBoth = () => syncInTurn(phone, otherPhone, phone);
-const findBatches = () => readOnBoth([phone, otherPhone], s => findBatch(s.database, batchId));
+const findBatches = () =>
+  readOnBoth([phone, otherPhone], store => findBatch(store.database, batchId));
 const listServings = () =>
   readOnBoth([phone, otherPhone], store => listBatchServings(store.database, batchId));
 
@@ -128,7 +129,9 @@ test('a first pick from the catalog does not overwrite the user’s edit', async
 
   await syncBoth();
 
-  const ingredients = await readOnBoth([phone, otherPhone], s => listIngredients(s.database));
+  const ingredients = await readOnBoth([phone, otherPhone], store =>
+    listIngredients(store.database),
+  );
   expect(ingredients).toMatchObject([[{ name: 'Arhar' }], [{ name: 'Arhar' }]]);
 });
 

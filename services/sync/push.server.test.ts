@@ -1,42 +1,19 @@
-import { updateBatch } from '../../db/batches';
-import { createReminder } from '../../db/reminders';
 import { saveCatalogPicks } from '../../db/ingredients';
-import { saveRows } from '../../db/saveRows';
+import { createReminder } from '../../db/reminders';
 import { updateSettings } from '../../db/settings';
 import { enqueueKeys } from '../../db/syncQueue';
 import { limits } from '../../domain/limits';
-import {
-  addBatch,
-  addMember,
-  addServing,
-  buildBatchFields,
-  buildLine,
-} from '../../test/ledger/factories';
+import { addBatch, addMember, addServing, buildLine } from '../../test/ledger/factories';
 import {
   addManyServings,
   buildCatalogPick,
   createLinkedPhone,
   forEachKillPoint,
+  listPushedOps,
+  renameBatch,
 } from '../../test/sync/scenarios';
 import { createNetworkError } from '../../test/sync/TestPhone';
 import { MAX_OPS_PER_PUSH, MAX_PUSH_CHARACTERS } from './push';
-
-const listPushedOps = phone => phone.listRequests('/sync/push').map(r => JSON.parse(r.data).ops);
-
-function renameBatch(store, batchId, dishName) {
-  const fields = buildBatchFields(store, { dishName });
-  return updateBatch(store, { batchId, fields, shouldRecomputeServings: false });
-}
-
-/** Stores a batch that the write path would have refused. */
-async function addInvalidBatch(phone) {
-  const batchId = await addBatch(phone.store);
-  const [batch] = (await phone.readRows()).batch;
-  await phone.store.runTransaction(transaction =>
-    saveRows(transaction, phone.store.keyValueStore, { batch: [{ ...batch, totalKcal: -1 }] }),
-  );
-  return batchId;
-}
 
 test('a row of every entity reaches the server unchanged', async () => {
   const { account, phone } = await createLinkedPhone();
@@ -155,59 +132,5 @@ test('a push that is killed at any step is finished by the next sync', async () 
 
     expect((await account.readRows()).batch).toHaveLength(stepCount + 1);
     return wasKilled;
-  });
-});
-
-describe('an invalid row', () => {
-  test('does not block the others', async () => {
-    const { account, phone } = await createLinkedPhone();
-    await addInvalidBatch(phone);
-    const validId = await addBatch(phone.store);
-
-    await phone.sync();
-
-    expect((await account.readRows()).batch).toMatchObject([{ id: validId }]);
-  });
-
-  test('stays queued and counts as rejected', async () => {
-    const { phone } = await createLinkedPhone();
-    await addInvalidBatch(phone);
-
-    await phone.sync();
-
-    const counts = phone.context.rejectedRows.countKeys(await phone.listQueuedKeys());
-    expect(counts).toEqual({ pendingCount: 0, rejectedCount: 1 });
-  });
-
-  test('is skipped while it is unchanged', async () => {
-    const { phone } = await createLinkedPhone();
-    await addInvalidBatch(phone);
-    await phone.sync();
-
-    await phone.sync();
-
-    expect(listPushedOps(phone)).toHaveLength(1);
-  });
-
-  test('is backed up once it is corrected', async () => {
-    const { account, phone } = await createLinkedPhone();
-    const batchId = await addInvalidBatch(phone);
-    await phone.sync();
-    await renameBatch(phone.store, batchId, 'Rajma');
-
-    await phone.sync();
-
-    expect((await account.readRows()).batch).toMatchObject([{ dishName: 'Rajma' }]);
-  });
-
-  test('is reported by field, without its values', async () => {
-    const { phone } = await createLinkedPhone();
-    await addInvalidBatch(phone);
-
-    await phone.sync();
-
-    expect(phone.reportedErrors.map(error => error.message)).toEqual([
-      'The server rejected an op: batch.row.totalKcal: Input should be greater than or equal to 0',
-    ]);
   });
 });

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import NodeWebSocket from 'ws';
 
 import { FakeConnectivity } from '../../dev/FakeConnectivity';
+import { getSocketUrl } from '../../services/sync/liveSocket';
 import { SyncEngine } from '../../services/sync/syncEngine';
 import { API_URL } from './TestAccount';
 
@@ -35,7 +36,7 @@ export function createEngine(phone) {
   const engine = new SyncEngine({
     store: phone.store,
     httpClient: phone.httpClient,
-    socketUrl: `${API_URL.replace('http', 'ws')}/sync/live`,
+    socketUrl: getSocketUrl(API_URL),
     getAccessToken: async () => (await phone.tokenStore.readTokens()).accessToken,
     connectivity,
     crashReporter: phone.crashReporter,
@@ -72,3 +73,9 @@ export async function waitUntil(assertion) {
 export function waitForStatus(engine, expectedFields) {
   return waitUntil(() => expect(engine.getStatus()).toMatchObject(expectedFields));
 }
+
+export const waitForRowCount = (source, entity, expectedCount) =>
+  waitUntil(async () => expect((await source.readRows())[entity]).toHaveLength(expectedCount));
+
+export const listPhases = statuses =>
+  statuses.map(({ phase }) => phase).filter((phase, index, all) => phase !== all[index - 1]);

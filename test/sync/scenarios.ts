@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { updateBatch } from '../../db/batches';
 import { writeLedger } from '../../db/writeLedger';
 import { createRow } from '../../domain/rowVersions';
-import { addBatch, DAL_PER_100 } from '../ledger/factories';
+import { addBatch, buildBatchFields, DAL_PER_100 } from '../ledger/factories';
 import { TestAccount } from './TestAccount';
 import { TestPhone } from './TestPhone';
 
@@ -56,4 +57,15 @@ export async function forEachKillPoint(runScenario) {
     stepCount += 1;
   }
   expect(stepCount).toBeGreaterThan(1);
+}
+
+export const listDishNames = async source =>
+  (await source.readRows()).batch.map(row => row.dishName);
+
+export const listPushedOps = phone =>
+  phone.listRequests('/sync/push').map(request => JSON.parse(request.data).ops);
+
+export function renameBatch(store, batchId, dishName) {
+  const fields = buildBatchFields(store, { dishName });
+  return updateBatch(store, { batchId, fields, shouldRecomputeServings: false });
 }
