@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getDayKey } from '../domain/days';
+import { getDayKey, type DayKey } from '../domain/days';
 import type { ServingWithDish } from '../domain/entities/serving';
 import { findServingMember, getMemberLabel } from '../domain/labels';
 import { useFormats } from '../hooks/useFormats';
@@ -14,7 +14,7 @@ interface ServingRowProps {
   /** `member` is for a list of one dish's servings, where the dish name would repeat. */
   titleField?: 'dish' | 'member';
   /** For a list that spans days: servings from any other day than this one show their date. */
-  todayKey?: string;
+  todayKey?: DayKey;
   onPress: () => void;
 }
 

@@ -10,8 +10,6 @@ export function useDayOverview(dayKey: DayKey): UseQueryResult<DayOverview> {
   return useLedgerQuery(
     cacheKeys.dayOverview(getDayRange(dayKey)),
     database => readDayOverview(database, dayKey),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }

@@ -16,8 +16,6 @@ export function useEarlierDishes(typedName: string): UseQueryResult<EarlierDishe
   return useLedgerQuery(
     cacheKeys.latestBatches(typedName),
     async database => ({ typedName, batches: await listLatestBatches(database, typedName) }),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }

@@ -10,9 +10,6 @@ export function usePeriodRows(period: Period): UseQueryResult<PeriodRows> {
   return useLedgerQuery(
     cacheKeys.periodRows(getPeriodRange(period)),
     database => readPeriodRows(database, period),
-    {
-      placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
-    },
+    { placeholderData: keepPreviousData, subscribed: useIsFocused() },
   );
 }

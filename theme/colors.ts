@@ -1,4 +1,6 @@
 import { useColorScheme } from 'react-native';
+
+import type { NutrientName } from '../domain/nutrition';
 import tokens from './tokens.json';
 
 export type Palette = typeof tokens.colors.light;
@@ -16,4 +18,8 @@ export function usePalette(): Palette {
 export function getAvatarColor(sortOrder: number): string {
   const { avatarColors, colors } = tokens;
   return avatarColors[sortOrder % avatarColors.length] ?? colors.light.primary;
+}
+
+export function getNutrientColor(nutrient: NutrientName): ColorName {
+  return nutrient === 'kcal' ? 'primary' : nutrient;
 }

@@ -7,6 +7,7 @@ import type { Schemas, Tokens } from '../../services/api/apiTypes';
 import { createAuthorizedClient } from '../../services/api/authorizedClient';
 import { getFailureCode } from '../../services/api/requestFailure';
 import { TokenStore } from '../../services/api/tokenStore';
+import { getSocketUrl } from '../../services/sync/liveSocket';
 import { SyncEngine } from '../../services/sync/syncEngine';
 import { createFakeKeychain } from '../../test/fakes/createFakeKeychain';
 import { createLedgerServices } from '../../test/ledger/testStore';
@@ -54,7 +55,7 @@ export class SimulatedPhone {
     this.engine = new SyncEngine({
       store,
       httpClient,
-      socketUrl: `${apiUrl.replace(/^http/, 'ws')}/sync/live`,
+      socketUrl: getSocketUrl(apiUrl),
       getAccessToken: async () => (await tokenStore.readTokens())?.accessToken ?? '',
       connectivity: new FakeConnectivity(),
       crashReporter: { reportError },

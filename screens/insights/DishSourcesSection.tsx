@@ -13,6 +13,7 @@ import { rankDishes } from '../../domain/intakeInsights';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import type { NutrientName } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';
+import { getNutrientColor } from '../../theme/colors';
 
 const MAX_DISH_COUNT = 5;
 
@@ -52,7 +53,7 @@ export function DishSourcesSection({
               </View>
               <ProgressBar
                 fraction={amount / topDish.amount}
-                color={nutrient === 'kcal' ? 'primary' : nutrient}
+                color={getNutrientColor(nutrient)}
                 hasTrack={false}
               />
             </View>

@@ -14,6 +14,7 @@ import type { PeriodUnit } from '../../domain/periods';
 import { getTargetsOnDay, targetFieldByNutrient } from '../../domain/targets';
 import { useFormats } from '../../hooks/useFormats';
 import { useTodayKey } from '../../hooks/useTodayKey';
+import { getNutrientColor } from '../../theme/colors';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { DayBar } from './DayBar';
 import { TargetLine } from './TargetLine';
@@ -89,7 +90,7 @@ export function IntakeChart({ member, days, nutrient, unit }: IntakeChartProps):
             key={index}
             label={describeBar(bar)}
             fraction={bar.value / maxValue}
-            color={nutrient === 'kcal' ? 'primary' : nutrient}
+            color={getNutrientColor(nutrient)}
             isNarrow={unit === 'month'}
             isIncomplete={bar.dayKey === todayKey}
             onPress={bar.dayKey <= todayKey ? () => openDay(bar.dayKey) : undefined}

@@ -1,15 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 
 import { DividedList } from '../../components/DividedList';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../hooks/useSettings';
 import { useUpdateSettings } from '../../hooks/useSettingsMutations';
 import { RemindersRow } from '../reminders/RemindersRow';
-import { IngredientsRow } from '../ingredients/IngredientsRow';
 import { KatoriSizeRow } from './KatoriSizeRow';
 import { RegionRow } from './RegionRow';
 
 export function KitchenSection(): ReactElement {
+  const navigation = useNavigation();
   const settings = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
 
@@ -19,7 +23,12 @@ export function KitchenSection(): ReactElement {
         <KatoriSizeRow />
         <RegionRow region={settings.region} onChange={region => updateSettings({ region })} />
         <RemindersRow />
-        <IngredientsRow />
+        <ListRow
+          title="My ingredients"
+          leading={<IconTile icon={ShoppingBasket} />}
+          hasChevron
+          onPress={() => navigation.navigate('Ingredients')}
+        />
       </DividedList>
     </Section>
   );

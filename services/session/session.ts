@@ -6,6 +6,7 @@ import { createHttpClient } from '../api/httpClient';
 import { getFailureCode } from '../api/requestFailure';
 import { TokenStore } from '../api/tokenStore';
 import type { Services } from '../services';
+import { getSocketUrl } from '../sync/liveSocket';
 import { SyncEngine } from '../sync/syncEngine';
 import type { MergeChoice } from '../sync/syncStatus';
 import { AccountManager } from './accountManager';
@@ -44,7 +45,7 @@ export class Session {
     this.syncEngine = new SyncEngine({
       store: ledgerStore,
       httpClient,
-      socketUrl: `${apiUrl.replace(/^http/, 'ws')}/sync/live`,
+      socketUrl: getSocketUrl(apiUrl),
       getAccessToken: async () => (await tokenStore.readTokens())?.accessToken ?? '',
       connectivity,
       crashReporter,

@@ -1,5 +1,5 @@
-import type { ServerState } from './syncApi';
 import { Backoff } from './backoff';
+import type { ServerState } from './syncApi';
 
 export type VersionSignal = Pick<ServerState, 'epoch' | 'version'>;
 
@@ -8,6 +8,10 @@ interface LiveSocketOptions {
   onSignal: (signal: VersionSignal) => void;
   /** Called, after a backoff, once the connection has closed or failed to open. */
   onReconnectDue: () => void;
+}
+
+export function getSocketUrl(apiUrl: string): string {
+  return `${apiUrl.replace(/^http/, 'ws')}/sync/live`;
 }
 
 /** Receives the server's signal that the account's version changed. */
