@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement, useState } from 'react';
 
+import { useTodayKey } from '../hooks/device/useTodayKey';
 import { useFormats } from '../hooks/useFormats';
-import { useTodayKey } from '../hooks/useTodayKey';
 import { Card } from './Card';
 import { DateTimeSheet } from './DateTimeSheet';
 import { Icon } from './Icon';

@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import { getClockTime, getDayKey, moveToDay, setClockTime } from '../domain/days';
+import { useTodayKey } from '../hooks/device/useTodayKey';
 import { useFormats } from '../hooks/useFormats';
-import { useTodayKey } from '../hooks/useTodayKey';
 import { Button } from './Button';
 import { DividedList } from './DividedList';
 import { IconTile } from './IconTile';

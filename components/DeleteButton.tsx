@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import type { LedgerMutation } from '../hooks/ledger/useLedgerMutation';
 import { useFormats } from '../hooks/useFormats';
-import type { LedgerMutation } from '../hooks/useLedgerMutation';
-import { describeWriteError } from '../services/errorMessages';
+import { describeWriteError } from '../services/messages/writeErrors';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { LinkButton } from './LinkButton';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Batch } from '../domain/entities/batch';
+import { useTodayKey } from '../hooks/device/useTodayKey';
 import { useFormats } from '../hooks/useFormats';
-import { useTodayKey } from '../hooks/useTodayKey';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { DividedList } from './DividedList';
 import { ListRow } from './ListRow';

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import type { PortionUnit } from '../domain/entities/batch';
 import { limits } from '../domain/limits';
-import { getPortionStep } from '../domain/usualPortions';
+import { getPortionStep } from '../domain/meals/usualPortions';
 import { Stepper } from './Stepper';
 
 interface PortionStepperProps extends Omit<

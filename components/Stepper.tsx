@@ -5,8 +5,8 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { parseNumber } from '../domain/numbers';
+import { useSettings } from '../hooks/ledger/useSettings';
 import { useFormats } from '../hooks/useFormats';
-import { useSettings } from '../hooks/useSettings';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconGlyph } from './Icon';
 import { type InputHandle, ThemedInput } from './ThemedInput';

@@ -9,9 +9,9 @@ import {
   PORTION_STEP,
   roundYield,
 } from '../domain/portions';
-import { useUpdateBatch } from '../hooks/useBatches';
+import { useUpdateBatch } from '../hooks/ledger/useBatches';
 import { useFormats } from '../hooks/useFormats';
-import { describeWriteError } from '../services/errorMessages';
+import { describeWriteError } from '../services/messages/writeErrors';
 import { Button } from './Button';
 import { DividedList } from './DividedList';
 import { FieldError } from './FieldError';

@@ -2,7 +2,7 @@ import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 
 import type { TimeRange } from '../domain/days';
 import type { StoredBatch } from '../domain/entities/batch';
-import { requireRow } from '../domain/ledgerRules';
+import { requireRow } from '../domain/ledger/ledgerRules';
 import { isInTimeRange } from './conditions';
 import { batches } from './schema';
 import type { Database } from './store';

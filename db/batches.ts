@@ -7,20 +7,20 @@ import {
   isBeforeCooking,
   requireRow,
   RuleViolationError,
-} from '../domain/ledgerRules';
-import {
-  getPortionNutrients,
-  sumLineNutrients,
-  toBatchTotals,
-  type BatchTotals,
-} from '../domain/nutrition';
+} from '../domain/ledger/ledgerRules';
 import {
   createRow,
   markDeleted,
   markRestored,
   recomputeRow,
   reviseRow,
-} from '../domain/rowVersions';
+} from '../domain/ledger/rowVersions';
+import {
+  getPortionNutrients,
+  sumLineNutrients,
+  toBatchTotals,
+  type BatchTotals,
+} from '../domain/nutrition';
 import { findBatchIncludingDeleted, requireBatch } from './batchQueries';
 import { buildCatalogPickRows } from './ingredients';
 import { listBatchServings } from './servingQueries';

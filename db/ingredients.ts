@@ -2,8 +2,8 @@ import { desc, inArray, isNull } from 'drizzle-orm';
 
 import type { RowFields } from '../domain/entities/fields';
 import type { Ingredient } from '../domain/entities/ingredient';
-import { requireRow } from '../domain/ledgerRules';
-import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import { requireRow } from '../domain/ledger/ledgerRules';
+import { createRow, markDeleted, reviseRow } from '../domain/ledger/rowVersions';
 import type { HouseholdUnit } from '../domain/units';
 import { isUndeletedRow } from './conditions';
 import { batches, ingredients } from './schema';

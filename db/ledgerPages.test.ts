@@ -1,4 +1,4 @@
-import { groupByDay } from '../domain/ledgerDays';
+import { groupByDay } from '../domain/ledger/ledgerDays';
 import { limits } from '../domain/limits';
 import { addBatch, addMember, addServing } from '../test/ledger/factories';
 import { createTestStore } from '../test/ledger/testStore';

@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { and, desc, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 
-import type { LedgerRows } from '../domain/ledgerDays';
+import type { LedgerRows } from '../domain/ledger/ledgerDays';
 import { isCookedBatch, listCookedBatches } from './batchQueries';
 import { isInTimeRange } from './conditions';
 import { buildSearchCondition } from './dishSearch';

@@ -4,7 +4,7 @@ import type { Ingredient } from '../domain/entities/ingredient';
 import type { Member } from '../domain/entities/member';
 import type { Reminder } from '../domain/entities/reminder';
 import type { Settings } from '../domain/entities/settings';
-import type { LedgerRows } from '../domain/ledgerDays';
+import type { LedgerRows } from '../domain/ledger/ledgerDays';
 import { listIngredients } from './ingredients';
 import { listMembers } from './members';
 import { listReminders } from './reminders';

@@ -2,8 +2,8 @@ import { max } from 'drizzle-orm';
 
 import { getDayKey } from '../domain/days';
 import type { Member, MemberFields } from '../domain/entities/member';
-import { requireRow } from '../domain/ledgerRules';
-import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import { requireRow } from '../domain/ledger/ledgerRules';
+import { createRow, markDeleted, reviseRow } from '../domain/ledger/rowVersions';
 import { archiveTargets } from '../domain/targets';
 import { isUndeletedRow } from './conditions';
 import { members } from './schema';

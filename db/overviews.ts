@@ -1,8 +1,8 @@
 import { type DayKey, getDayRange } from '../domain/days';
 import type { StoredBatch } from '../domain/entities/batch';
 import type { ServingWithDish } from '../domain/entities/serving';
-import type { LedgerRows } from '../domain/ledgerDays';
-import { getPeriodRange, type Period } from '../domain/periods';
+import { getPeriodRange, type Period } from '../domain/insights/periods';
+import type { LedgerRows } from '../domain/ledger/ledgerDays';
 import { listCookedBatches, listOpenBatches } from './batchQueries';
 import { listRecentDishServings, listServings } from './servingQueries';
 import type { Database } from './store';

@@ -2,8 +2,8 @@ import { eq, isNull } from 'drizzle-orm';
 
 import type { RowFields } from '../domain/entities/fields';
 import type { Reminder } from '../domain/entities/reminder';
-import { requireRow } from '../domain/ledgerRules';
-import { createRow, markDeleted, reviseRow } from '../domain/rowVersions';
+import { requireRow } from '../domain/ledger/ledgerRules';
+import { createRow, markDeleted, reviseRow } from '../domain/ledger/rowVersions';
 import { isUndeletedRow } from './conditions';
 import { reminders } from './schema';
 import type { Database, LedgerStore } from './store';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getDayRange } from '../domain/days';
-import { RuleViolationError } from '../domain/ledgerRules';
+import { RuleViolationError } from '../domain/ledger/ledgerRules';
 import { sumNutrients } from '../domain/nutrition';
 import { addBatch, addMember, addServing, buildBatchFields } from '../test/ledger/factories';
 import { createTestStore, TEST_NOW } from '../test/ledger/testStore';

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { createFormats } from '../domain/formats';
-import { describeWriteError } from '../services/errorMessages';
+import { describeWriteError } from '../services/messages/writeErrors';
 import { addBatch, addServing, buildBatchFields, buildLine } from '../test/ledger/factories';
 import { createTestStore, TEST_NOW } from '../test/ledger/testStore';
 import { setBatchStatus, updateBatch } from './batches';

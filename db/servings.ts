@@ -10,9 +10,9 @@ import {
   isBeforeCooking,
   requireRow,
   RuleViolationError,
-} from '../domain/ledgerRules';
+} from '../domain/ledger/ledgerRules';
+import { createRow, markDeleted, markRestored, reviseRow } from '../domain/ledger/rowVersions';
 import { getPortionNutrients, scaleNutrients } from '../domain/nutrition';
-import { createRow, markDeleted, markRestored, reviseRow } from '../domain/rowVersions';
 import { findBatchIncludingDeleted, requireBatch } from './batchQueries';
 import { servings } from './schema';
 import { findServing, listServingsWhere } from './servingQueries';

@@ -1,5 +1,5 @@
 import { createDefaultSettings, getRegionLocale, type Settings } from '../domain/entities/settings';
-import { reviseRow } from '../domain/rowVersions';
+import { reviseRow } from '../domain/ledger/rowVersions';
 import type { LedgerStore } from './store';
 import { readStoredSettings } from './storedSettings';
 import { writeLedger } from './writeLedger';

@@ -5,11 +5,15 @@ import { getDayKey, getDayRange } from '../domain/days';
 import type { Batch, StoredBatch } from '../domain/entities/batch';
 import type { Ingredient } from '../domain/entities/ingredient';
 import type { Serving } from '../domain/entities/serving';
-import { assertNotAfterToday, requireRow } from '../domain/ledgerRules';
+import { assertNotAfterToday, requireRow } from '../domain/ledger/ledgerRules';
+import { createRow, markDeleted, markRestored, reviseRow } from '../domain/ledger/rowVersions';
+import {
+  getStandaloneFood,
+  toFoodFields,
+  type StandaloneFood,
+} from '../domain/meals/standaloneFood';
 import { scaleNutrients } from '../domain/nutrition';
 import { getServedKatoris } from '../domain/portions';
-import { createRow, markDeleted, markRestored, reviseRow } from '../domain/rowVersions';
-import { getStandaloneFood, toFoodFields, type StandaloneFood } from '../domain/standaloneFood';
 import { requireBatch } from './batchQueries';
 import { isInTimeRange } from './conditions';
 import { buildCatalogPickRows } from './ingredients';

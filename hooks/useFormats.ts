@@ -1,5 +1,5 @@
 import { createFormats, type Formats } from '../domain/formats';
-import { useSettings } from './useSettings';
+import { useSettings } from './ledger/useSettings';
 
 /** Creating `Intl` formatters is slow, so all components share one set for each locale. */
 const formatsByLocale: Record<string, Formats> = {};

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
-import { useReminderTriggers } from '../hooks/useReminders';
+import { useHideSplashScreen } from '../hooks/device/useHideSplashScreen';
+import { useReminderTriggers } from '../hooks/ledger/useReminders';
 import { useIsDarkTheme, usePalette } from '../theme/colors';
 import { RootStack } from './RootStack';
 

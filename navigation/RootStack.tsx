@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useAccount } from '../hooks/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { AccountPrompts } from '../screens/account/AccountPrompts';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { SignInCodeScreen } from '../screens/account/SignInCodeScreen';

@@ -1,5 +1,5 @@
-import { useAccount, useSessionState } from '../hooks/useAccount';
-import { useAllMembers } from '../hooks/useMembers';
+import { useAccount, useSessionState } from '../hooks/account/useAccount';
+import { useAllMembers } from '../hooks/ledger/useMembers';
 
 export type AppStage = 'welcome' | 'restore' | 'setup' | 'ledger';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useIsAnySheetOpen } from '../../components/openSheets';
-import { useSessionState } from '../../hooks/useAccount';
-import { useSyncStatus } from '../../hooks/useBackup';
-import { useClearUpgradePrompt } from '../../hooks/usePlus';
+import { useSessionState } from '../../hooks/account/useAccount';
+import { useSyncStatus } from '../../hooks/account/useBackup';
+import { useClearUpgradePrompt } from '../../hooks/account/usePlus';
 import type { StackRoutes } from '../../navigation/routes';
 import { MergeSheet } from '../backup/MergeSheet';
 import { NoticeSheet } from './NoticeSheet';

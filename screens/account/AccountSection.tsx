@@ -9,9 +9,9 @@ import { DividedList } from '../../components/DividedList';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useAccount } from '../../hooks/useAccount';
-import { useSyncNow, useSyncStatus } from '../../hooks/useBackup';
-import { usePlusStatus } from '../../hooks/usePlus';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSyncNow, useSyncStatus } from '../../hooks/account/useBackup';
+import { usePlusStatus } from '../../hooks/account/usePlus';
 import { useBackupDescription } from '../backup/useBackupDescription';
 import { SignOutSheet } from './SignOutSheet';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { ThemedInput } from '../../components/ThemedInput';
 import { Typography } from '../../components/Typography';
-import { CODE_LENGTH, extractCode } from '../../domain/signInInput';
+import { CODE_LENGTH, extractCode } from '../../domain/forms/signInInput';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);

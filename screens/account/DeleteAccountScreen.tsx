@@ -8,9 +8,9 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { TitleBar } from '../../components/TitleBar';
-import { useAccount, useDeleteAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeRequestError } from '../../services/requestMessages';
+import { useAccount, useDeleteAccount } from '../../hooks/account/useAccount';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { describeRequestError } from '../../services/messages/requestErrors';
 import { DeletionSummary } from './DeletionSummary';
 import { PageIntro } from './PageIntro';
 

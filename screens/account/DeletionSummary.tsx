@@ -9,8 +9,8 @@ import { IconTile } from '../../components/IconTile';
 import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { useAccount } from '../../hooks/useAccount';
-import { useWebLinks } from '../../hooks/useWebLinks';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useWebLinks } from '../../hooks/account/useWebLinks';
 
 /** Names what a deletion erases, and what it leaves. */
 export function DeletionSummary(): ReactElement {

@@ -8,10 +8,10 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { emailSchema } from '../../domain/signInInput';
-import { useRequestCode } from '../../hooks/useAccount';
+import { emailSchema } from '../../domain/forms/signInInput';
+import { useRequestCode } from '../../hooks/account/useAccount';
 import { getFailureCode } from '../../services/api/requestFailure';
-import { describeRequestError } from '../../services/requestMessages';
+import { describeRequestError } from '../../services/messages/requestErrors';
 
 const formSchema = z.object({ email: emailSchema });
 

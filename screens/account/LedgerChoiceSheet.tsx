@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { Sheet } from '../../components/Sheet';
-import { useSignOut } from '../../hooks/useAccount';
-import { describeRequestError } from '../../services/requestMessages';
+import { useSignOut } from '../../hooks/account/useAccount';
+import { describeRequestError } from '../../services/messages/requestErrors';
 import type { LedgerChoice } from '../../services/session/accountManager';
 
 interface LedgerChoiceSheetProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Typography } from '../../components/Typography';
-import { useDeleteAccount, useDismissNotice } from '../../hooks/useAccount';
-import { describeRequestError } from '../../services/requestMessages';
+import { useDeleteAccount, useDismissNotice } from '../../hooks/account/useAccount';
+import { describeRequestError } from '../../services/messages/requestErrors';
 import type { SessionNotice } from '../../services/session/sessionState';
 import { LedgerChoiceSheet } from './LedgerChoiceSheet';
 

@@ -5,9 +5,9 @@ import { FieldError } from '../../components/FieldError';
 import { LinkButton } from '../../components/LinkButton';
 import { showToast } from '../../components/toast';
 import { Typography } from '../../components/Typography';
-import { useRequestCode } from '../../hooks/useAccount';
-import { useNow } from '../../hooks/useNow';
-import { describeRequestError } from '../../services/requestMessages';
+import { useRequestCode } from '../../hooks/account/useAccount';
+import { useNow } from '../../hooks/device/useNow';
+import { describeRequestError } from '../../services/messages/requestErrors';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Typography } from '../../components/Typography';
 import type { Formats } from '../../domain/formats';
-import { useSyncStatus } from '../../hooks/useBackup';
+import { useSyncStatus } from '../../hooks/account/useBackup';
 import { useFormats } from '../../hooks/useFormats';
 import type { SyncStatus } from '../../services/sync/syncStatus';
 import { formatChangeCount } from '../backup/describeBackup';

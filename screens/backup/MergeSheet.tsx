@@ -12,9 +12,9 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
 import { pluralizeNoun } from '../../domain/formats';
-import { useResolveMerge, useSyncStatus } from '../../hooks/useBackup';
+import { useResolveMerge, useSyncStatus } from '../../hooks/account/useBackup';
 import { useFormats } from '../../hooks/useFormats';
-import { describeRequestError } from '../../services/requestMessages';
+import { describeRequestError } from '../../services/messages/requestErrors';
 
 const WITH_BACKUP = {
   title: 'This account has a backup',

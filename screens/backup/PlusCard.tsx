@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { canHaveBackup, MEMBER_LIMITS } from '../../domain/entitlement';
-import { usePlusStatus } from '../../hooks/usePlus';
+import { usePlusStatus } from '../../hooks/account/usePlus';
 import { useBackupDescription } from './useBackupDescription';
 
 const OFFER = {

@@ -1,7 +1,7 @@
-import { useSyncStatus } from '../../hooks/useBackup';
+import { useSyncStatus } from '../../hooks/account/useBackup';
+import { usePlusStatus } from '../../hooks/account/usePlus';
+import { useNow } from '../../hooks/device/useNow';
 import { useFormats } from '../../hooks/useFormats';
-import { useNow } from '../../hooks/useNow';
-import { usePlusStatus } from '../../hooks/usePlus';
 import { type BackupDescription, describeBackup, PAUSED_BACKUP } from './describeBackup';
 
 const REFRESH_INTERVAL_MS = 30_000;

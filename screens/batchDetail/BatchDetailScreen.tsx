@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { useBatch } from '../../hooks/useBatches';
+import { useBatch } from '../../hooks/ledger/useBatches';
 import type { StackRouteProps } from '../../navigation/routes';
 import { BatchFooter } from './BatchFooter';
 import { BatchHeading } from './BatchHeading';

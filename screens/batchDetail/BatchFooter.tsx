@@ -9,7 +9,7 @@ import { MedicalNotice } from '../../components/MedicalNotice';
 import type { DayKey } from '../../domain/days';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getBatchStatus, getRemainingKatoris } from '../../domain/portions';
-import { useReopenBatch } from '../../hooks/useBatchActions';
+import { useReopenBatch } from '../../hooks/ledger/useBatchActions';
 
 const BUTTON_CLASSES = 'grow basis-36';
 

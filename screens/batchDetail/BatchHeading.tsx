@@ -5,8 +5,8 @@ import { DishHeading } from '../../components/DishHeading';
 import { getAgeInDays } from '../../domain/days';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getBatchStatus } from '../../domain/portions';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 
 const STATUS_BADGES = {
   open: { label: 'Open', tone: 'success' },

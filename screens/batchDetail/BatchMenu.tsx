@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { YieldCorrectionSheet } from '../../components/YieldCorrectionSheet';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getBatchStatus, getServedKatoris } from '../../domain/portions';
-import { useCloseBatch } from '../../hooks/useBatchActions';
+import { useCloseBatch } from '../../hooks/ledger/useBatchActions';
 import { DeleteBatchSheet } from './DeleteBatchSheet';
 
 export function BatchMenu({ batch }: { batch: StoredBatch }): ReactElement {

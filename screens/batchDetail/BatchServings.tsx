@@ -9,8 +9,8 @@ import { QueryContent } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
 import { ServingRow } from '../../components/ServingRow';
 import type { Batch } from '../../domain/entities/batch';
-import { useBatchServings } from '../../hooks/useServings';
-import { useTodayKey } from '../../hooks/useTodayKey';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
+import { useBatchServings } from '../../hooks/ledger/useServings';
 
 export function BatchServings({ batch }: { batch: Batch }): ReactElement {
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getServedKatoris } from '../../domain/portions';
-import { useDeleteBatch } from '../../hooks/useBatchActions';
+import { useDeleteBatch } from '../../hooks/ledger/useBatchActions';
 import { useFormats } from '../../hooks/useFormats';
 
 interface DeleteBatchSheetProps {

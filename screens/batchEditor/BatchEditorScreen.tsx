@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../components/QueryScreen';
 import { TitleBar } from '../../components/TitleBar';
-import { useEditorSource } from '../../hooks/useBatchDrafts';
-import { useParseContext } from '../../hooks/useParseContext';
+import { useEditorSource } from '../../hooks/ledger/useBatchDrafts';
+import { useParseContext } from '../../hooks/ledger/useParseContext';
 import type { StackRouteProps } from '../../navigation/routes';
 import { BatchForm } from './BatchForm';
 

@@ -10,9 +10,9 @@ import { getDayKey } from '../../domain/days';
 import { getDishKind } from '../../domain/dishKind';
 import { applyDish, createDishFromBatch, type RepeatedDish } from '../../domain/draft/batchDraft';
 import { normalizeText } from '../../domain/text';
-import { type EarlierDishes, useEarlierDishes } from '../../hooks/useDishes';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
+import { type EarlierDishes, useEarlierDishes } from '../../hooks/ledger/useDishes';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 import { DishTile } from './DishTile';
 import type { DraftFieldProps } from './useBatchDraft';
 

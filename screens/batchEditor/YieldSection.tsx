@@ -12,8 +12,8 @@ import { Typography } from '../../components/Typography';
 import { useColumnClass } from '../../components/useColumnClass';
 import { getDraftYield, toggleYieldMode, type YieldFields } from '../../domain/draft/draftYield';
 import type { PortionUnit } from '../../domain/entities/batch';
+import { getPortionStep } from '../../domain/meals/usualPortions';
 import { getUnitMl } from '../../domain/units';
-import { getPortionStep } from '../../domain/usualPortions';
 import { useFormats } from '../../hooks/useFormats';
 import type { DraftFieldProps } from './useBatchDraft';
 

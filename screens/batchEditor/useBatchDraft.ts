@@ -13,7 +13,7 @@ import {
 } from '../../domain/draft/batchDraft';
 import { restoreDraft } from '../../domain/draft/storedDraft';
 import type { ParseContext } from '../../domain/lines/parsedLine';
-import { type EditorSource, useStoreDraft } from '../../hooks/useBatchDrafts';
+import { type EditorSource, useStoreDraft } from '../../hooks/ledger/useBatchDrafts';
 import type { Services } from '../../services/services';
 
 export interface DraftSource extends EditorSource {

@@ -12,7 +12,7 @@ import { type LineSubject, toLineSubject } from '../../domain/draft/lineForm';
 import type { BatchIngredient } from '../../domain/entities/batch';
 import type { Ingredient } from '../../domain/entities/ingredient';
 import { correctLine, type LineChange } from '../../domain/lines/correctLine';
-import { useSaveCorrection } from '../../hooks/useParseContext';
+import { useSaveCorrection } from '../../hooks/ledger/useParseContext';
 import { useIngredientPicker } from '../ingredients/useIngredientPicker';
 import type { DraftProps } from './useBatchDraft';
 

@@ -4,8 +4,8 @@ import type { BatchFields, StoredBatch } from '../../domain/entities/batch';
 import type { Ingredient } from '../../domain/entities/ingredient';
 import { hasOutdatedServings } from '../../domain/portions';
 import type { IngredientIndex } from '../../domain/search/ingredientIndex';
-import { useCreateBatch, useUpdateBatch } from '../../hooks/useBatches';
-import { useSingleSave } from '../../hooks/useSingleSave';
+import { useCreateBatch, useUpdateBatch } from '../../hooks/ledger/useBatches';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
 
 interface SaveOptions {
   /** Null for a new batch. */

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
-import { useShareExport } from '../../hooks/useShareExport';
+import { useShareExport } from '../../hooks/ledger/useShareExport';
 import { ExportOptionRow } from './ExportOptionRow';
 import { ServerArchiveSection } from './ServerArchiveSection';
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { DividedList } from '../../components/DividedList';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Section } from '../../components/Section';
-import { useAccount } from '../../hooks/useAccount';
-import { useShareServerArchive } from '../../hooks/useBackup';
-import { describeRequestError } from '../../services/requestMessages';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useShareServerArchive } from '../../hooks/account/useBackup';
+import { describeRequestError } from '../../services/messages/requestErrors';
 import { ExportOptionRow } from './ExportOptionRow';
 
 /** The server holds nothing of a guest's, so a guest sees no section. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeleteButton } from '../../components/DeleteButton';
 import type { Ingredient } from '../../domain/entities/ingredient';
-import { useDeleteIngredient } from '../../hooks/useIngredients';
+import { useDeleteIngredient } from '../../hooks/ledger/useIngredients';
 
 interface DeleteIngredientButtonProps {
   ingredient: Ingredient;

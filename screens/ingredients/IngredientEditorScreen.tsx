@@ -13,8 +13,8 @@ import {
   useCreateIngredient,
   useIngredients,
   useUpdateIngredient,
-} from '../../hooks/useIngredients';
-import { useSingleSave } from '../../hooks/useSingleSave';
+} from '../../hooks/ledger/useIngredients';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { createPickAction } from './createPickAction';
 import { DeleteIngredientButton } from './DeleteIngredientButton';

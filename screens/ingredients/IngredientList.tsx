@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Typography } from '../../components/Typography';
 import { catalogCredits } from '../../domain/catalog/credits';
 import type { IngredientOption } from '../../domain/search/ingredientIndex';
-import { useIngredients } from '../../hooks/useIngredients';
+import { useIngredients } from '../../hooks/ledger/useIngredients';
 import { IngredientOptionRow } from './IngredientOptionRow';
 
 export interface IngredientSection {

@@ -6,8 +6,8 @@ import { Typography } from '../../components/Typography';
 import { describeFood, getStateLabel } from '../../domain/catalog/catalogFood';
 import { type DayKey, getAgeInDays } from '../../domain/days';
 import type { IngredientOption } from '../../domain/search/ingredientIndex';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 import { useIsLargeText } from '../../theme/typography';
 import { FoodIcon } from './FoodIcon';
 

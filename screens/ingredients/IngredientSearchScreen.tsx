@@ -6,7 +6,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { IngredientOption } from '../../domain/search/ingredientIndex';
-import { useIngredients, useSaveCatalogPicks } from '../../hooks/useIngredients';
+import { useIngredients, useSaveCatalogPicks } from '../../hooks/ledger/useIngredients';
 import type { StackRouteProps } from '../../navigation/routes';
 import { AddManuallyFooter } from './AddManuallyFooter';
 import { createPickAction } from './createPickAction';

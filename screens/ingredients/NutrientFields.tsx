@@ -8,12 +8,12 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Typography } from '../../components/Typography';
 import { useColumnClass } from '../../components/useColumnClass';
-import { convertToPer100 } from '../../domain/ingredientForm';
+import { convertToPer100 } from '../../domain/forms/ingredientForm';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import { parseNumber } from '../../domain/numbers';
 import { nutrientNames } from '../../domain/nutrition';
+import { useSettings } from '../../hooks/ledger/useSettings';
 import { useFormats } from '../../hooks/useFormats';
-import { useSettings } from '../../hooks/useSettings';
 import type { IngredientForm } from './useIngredientForm';
 
 const BASIS_OPTIONS = [

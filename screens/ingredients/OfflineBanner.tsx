@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { useSyncStatus } from '../../hooks/useBackup';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSyncStatus } from '../../hooks/account/useBackup';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 
 export function OfflineBanner(): ReactElement | null {
   const isOnline = useIsOnline();

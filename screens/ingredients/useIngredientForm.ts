@@ -6,9 +6,9 @@ import {
   type IngredientFormFields,
   type IngredientFormValues,
   toIngredientFormValues,
-} from '../../domain/ingredientForm';
+} from '../../domain/forms/ingredientForm';
+import { useSettings } from '../../hooks/ledger/useSettings';
 import { useFormats } from '../../hooks/useFormats';
-import { useSettings } from '../../hooks/useSettings';
 
 export type IngredientForm = UseFormReturn<IngredientFormValues, unknown, IngredientFormFields>;
 

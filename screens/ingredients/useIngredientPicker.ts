@@ -2,7 +2,7 @@ import { CommonActions, type RouteProp, useNavigation, useRoute } from '@react-n
 import { useCallback, useEffect, useRef } from 'react';
 
 import type { Ingredient } from '../../domain/entities/ingredient';
-import { useIngredientIndex } from '../../hooks/useIngredientIndex';
+import { useIngredientIndex } from '../../hooks/ledger/useIngredientIndex';
 import type { PickerCaller, StackRoutes } from '../../navigation/routes';
 
 type PickListener = (ingredient: Ingredient) => void;

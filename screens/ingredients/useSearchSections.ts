@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { DishTemplate } from '../../domain/catalog/dishTemplate';
 import type { IngredientIndex, IngredientOption } from '../../domain/search/ingredientIndex';
-import { useIngredientIndex } from '../../hooks/useIngredientIndex';
+import { useIngredientIndex } from '../../hooks/ledger/useIngredientIndex';
 import type { IngredientSection } from './IngredientList';
 
 const BLANK_QUERY_RESULT_COUNT = 10;

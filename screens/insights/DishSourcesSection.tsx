@@ -9,7 +9,7 @@ import { Typography } from '../../components/Typography';
 import { getDishKind } from '../../domain/dishKind';
 import type { Member } from '../../domain/entities/member';
 import type { ServingWithDish } from '../../domain/entities/serving';
-import { rankDishes } from '../../domain/intakeInsights';
+import { rankDishes } from '../../domain/insights/intakeInsights';
 import { getNutrientUnit, nutrientLabels } from '../../domain/labels';
 import type { NutrientName } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';

@@ -8,11 +8,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Member } from '../../domain/entities/member';
 import type { ServingWithDish } from '../../domain/entities/serving';
 import { formatCount } from '../../domain/formats';
-import { averageCompletedDays, sumIntakeByDay } from '../../domain/intakeInsights';
+import { averageCompletedDays, sumIntakeByDay } from '../../domain/insights/intakeInsights';
+import type { Period } from '../../domain/insights/periods';
 import { nutrientLabels } from '../../domain/labels';
 import { nutrientNames, sumNutrients, type NutrientName } from '../../domain/nutrition';
-import type { Period } from '../../domain/periods';
-import { useTodayKey } from '../../hooks/useTodayKey';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { IntakeChart } from './IntakeChart';
 
 const NUTRIENT_OPTIONS = nutrientNames.map(value => ({ value, label: nutrientLabels[value] }));

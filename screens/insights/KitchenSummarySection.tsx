@@ -13,8 +13,8 @@ import { useColumnClass } from '../../components/useColumnClass';
 import { getDishKind } from '../../domain/dishKind';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { formatCount, pluralizeNoun } from '../../domain/formats';
-import { summarizeKitchen, type DiscardedDish } from '../../domain/kitchenInsights';
-import type { PeriodUnit } from '../../domain/periods';
+import { summarizeKitchen, type DiscardedDish } from '../../domain/insights/kitchenInsights';
+import type { PeriodUnit } from '../../domain/insights/periods';
 import { useFormats } from '../../hooks/useFormats';
 
 const MAX_DISCARDED_DISH_COUNT = 3;

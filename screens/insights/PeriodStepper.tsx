@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
 import { getDayStart } from '../../domain/days';
-import type { Period } from '../../domain/periods';
+import type { Period } from '../../domain/insights/periods';
 import { useFormats } from '../../hooks/useFormats';
 
 interface PeriodStepperProps {

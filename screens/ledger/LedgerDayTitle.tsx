@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { SectionTitle } from '../../components/SectionTitle';
 import { formatCount } from '../../domain/formats';
-import type { LedgerDay } from '../../domain/ledgerDays';
+import type { LedgerDay } from '../../domain/ledger/ledgerDays';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 
 export const LedgerDayTitle = memo(function LedgerDayTitleView({
   day,

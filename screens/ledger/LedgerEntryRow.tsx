@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { ServingRow } from '../../components/ServingRow';
 import { getDishKind } from '../../domain/dishKind';
 import type { StoredBatch } from '../../domain/entities/batch';
-import type { LedgerEntry } from '../../domain/ledgerDays';
+import type { LedgerEntry } from '../../domain/ledger/ledgerDays';
 import { useFormats } from '../../hooks/useFormats';
 
 function BatchRow({ batch, onPress }: { batch: StoredBatch; onPress: () => void }): ReactElement {

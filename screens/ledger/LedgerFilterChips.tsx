@@ -6,9 +6,9 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { MemberChip } from '../../components/MemberChip';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
+import { useActiveMembers, useAllMembers } from '../../hooks/ledger/useMembers';
 import { useFormats } from '../../hooks/useFormats';
-import { useActiveMembers, useAllMembers } from '../../hooks/useMembers';
-import { useTodayKey } from '../../hooks/useTodayKey';
 import type { LedgerViewProps } from './ledgerView';
 
 export function LedgerFilterChips({ view, onChange }: LedgerViewProps): ReactElement {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MedicalNotice } from '../../components/MedicalNotice';
 import { LoadFailure } from '../../components/QueryContent';
-import type { LedgerDay, LedgerEntry } from '../../domain/ledgerDays';
+import type { LedgerDay, LedgerEntry } from '../../domain/ledger/ledgerDays';
 import { useTabBarClearance } from '../../theme/layout';
 import { LedgerDayTitle } from './LedgerDayTitle';
 import { LedgerEntryRow } from './LedgerEntryRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { useLedgerDays } from '../../hooks/useLedgerDays';
+import { useLedgerDays } from '../../hooks/ledger/useLedgerDays';
 import { EmptyLedger } from './EmptyLedger';
 import { LedgerFilterChips } from './LedgerFilterChips';
 import { LedgerList } from './LedgerList';

@@ -10,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { getDayKey, getDayStart } from '../../domain/days';
 import { limits } from '../../domain/limits';
-import { useTodayKey } from '../../hooks/useTodayKey';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import type { LedgerViewProps } from './ledgerView';
 
 function SearchBar({ view, onChange }: LedgerViewProps): ReactElement {

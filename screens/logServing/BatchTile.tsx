@@ -12,9 +12,9 @@ import {
   isOverRemainder,
   type MealDish,
   sumDishKatoris,
-} from '../../domain/mealDraft';
+} from '../../domain/meals/mealDraft';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface BatchTileProps {

@@ -5,8 +5,8 @@ import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { EmptyMessage } from '../../components/EmptyMessage';
 import { Section } from '../../components/Section';
-import { sumDishKatoris, VISITORS_KEY } from '../../domain/mealDraft';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { sumDishKatoris, VISITORS_KEY } from '../../domain/meals/mealDraft';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 import { useIsLargeText } from '../../theme/typography';
 import { MemberCountRow } from './MemberCountRow';
 import type { MealDraft } from './useMealDraft';
@@ -37,10 +37,7 @@ export function DishCounts({ draft }: { draft: MealDraft }): ReactElement {
       ? { label: 'Clear', onPress: draft.clearCounts }
       : { label: 'As usual', onPress: draft.fillUsualCounts };
   return (
-    <Section
-      title={`Who had ${isNameTooLong ? 'this' : dishName}?`}
-      action={action}
-    >
+    <Section title={`Who had ${isNameTooLong ? 'this' : dishName}?`} action={action}>
       <DividedList key={dish.batch.id}>
         {[...members, null].map(member => {
           const memberKey = member?.id ?? VISITORS_KEY;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { YieldNotice } from '../../components/YieldNotice';
-import { hasInvalidCount, isOverRemainder, sumDishKatoris } from '../../domain/mealDraft';
+import { hasInvalidCount, isOverRemainder, sumDishKatoris } from '../../domain/meals/mealDraft';
 import { getServedKatoris } from '../../domain/portions';
 import { useFormats } from '../../hooks/useFormats';
-import { describeRemainder } from '../../services/errorMessages';
+import { describeRemainder } from '../../services/messages/writeErrors';
 import type { MealDraft } from './useMealDraft';
 
 export function DishNotice({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../components/QueryScreen';
-import { useServableBatches } from '../../hooks/useServings';
+import { useServableBatches } from '../../hooks/ledger/useServings';
 import type { StackRouteProps } from '../../navigation/routes';
 import { MealForm } from './MealForm';
 

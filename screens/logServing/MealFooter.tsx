@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 
 import { NutritionFooter } from '../../components/NutritionFooter';
 import { formatLogLabel } from '../../domain/labels';
-import { formatMealPortions, listDishPortions, sumMealNutrients } from '../../domain/mealDraft';
+import {
+  formatMealPortions,
+  listDishPortions,
+  sumMealNutrients,
+} from '../../domain/meals/mealDraft';
 import { useFormats } from '../../hooks/useFormats';
 import { DishNotice } from './DishNotice';
 import type { MealDraft } from './useMealDraft';

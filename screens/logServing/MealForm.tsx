@@ -12,16 +12,16 @@ import { UnsavedChangesSheet } from '../../components/UnsavedChangesSheet';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import type { ServableBatch } from '../../db/overviews';
 import { getDayKey } from '../../domain/days';
-import { isBeforeCooking } from '../../domain/ledgerRules';
+import { isBeforeCooking } from '../../domain/ledger/ledgerRules';
 import {
   hasInvalidCount,
   isOverRemainder,
   listDishPortions,
   sumDishKatoris,
-} from '../../domain/mealDraft';
-import { useLogMeal } from '../../hooks/useServings';
-import { useServingTime } from '../../hooks/useServingTime';
-import { useSingleSave } from '../../hooks/useSingleSave';
+} from '../../domain/meals/mealDraft';
+import { useLogMeal } from '../../hooks/ledger/useServings';
+import { useServingTime } from '../../hooks/ledger/useServingTime';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
 import type { StackRoutes } from '../../navigation/routes';
 import { useReturnToDay } from '../../navigation/useReturnToDay';
 import { BatchPicker } from './BatchPicker';

@@ -8,10 +8,10 @@ import { Typography } from '../../components/Typography';
 import type { Batch } from '../../domain/entities/batch';
 import type { Member } from '../../domain/entities/member';
 import { getMemberLabel } from '../../domain/labels';
-import { isPortionCount } from '../../domain/mealDraft';
+import { isPortionCount } from '../../domain/meals/mealDraft';
 import { getPortionNutrients } from '../../domain/nutrition';
 import { useFormats } from '../../hooks/useFormats';
-import { describeInvalidCount } from '../../services/errorMessages';
+import { describeInvalidCount } from '../../services/messages/writeErrors';
 import { useIsLargeText } from '../../theme/typography';
 
 const MAX_INLINE_NAME_LENGTH = 20;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { ServableBatch } from '../../db/overviews';
-import { type MealDish, type PortionCounts, VISITORS_KEY } from '../../domain/mealDraft';
-import { getLastMealPortions, suggestPortions } from '../../domain/usualPortions';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { type MealDish, type PortionCounts, VISITORS_KEY } from '../../domain/meals/mealDraft';
+import { getLastMealPortions, suggestPortions } from '../../domain/meals/usualPortions';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 
 interface Selection {
   /** Kept to name a batch that another phone closes while the form is open. */

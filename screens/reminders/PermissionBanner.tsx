@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import {
   useNotificationPermission,
   useRequestNotifications,
-} from '../../hooks/useNotificationPermission';
+} from '../../hooks/device/useNotificationPermission';
 
 export function PermissionBanner(): ReactElement | null {
   const { notifications } = useServices();

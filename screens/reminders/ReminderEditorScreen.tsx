@@ -16,8 +16,8 @@ import {
   useDeleteReminder,
   useReminders,
   useUpdateReminder,
-} from '../../hooks/useReminders';
-import { useSingleSave } from '../../hooks/useSingleSave';
+} from '../../hooks/ledger/useReminders';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
 import type { StackRouteProps } from '../../navigation/routes';
 import { ReminderTimeField } from './ReminderTimeField';
 import { WeekdayField } from './WeekdayField';

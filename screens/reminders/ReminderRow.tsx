@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { ToggleSwitch } from '../../components/ToggleSwitch';
 import { setClockTime } from '../../domain/days';
 import type { Reminder } from '../../domain/entities/reminder';
+import { useSwitchReminder } from '../../hooks/ledger/useReminders';
 import { useFormats } from '../../hooks/useFormats';
-import { useSwitchReminder } from '../../hooks/useReminders';
 import { describeWeekdays } from './weekdays';
 
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {

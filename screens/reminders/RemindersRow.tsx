@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useReminders } from '../../hooks/useReminders';
+import { useNotificationPermission } from '../../hooks/device/useNotificationPermission';
+import { useReminders } from '../../hooks/ledger/useReminders';
 
 /** The row in Settings. */
 export function RemindersRow(): ReactElement {

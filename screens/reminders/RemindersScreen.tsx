@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
 import { MAX_REMINDER_COUNT } from '../../domain/reminderSchedule';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/ledger/useReminders';
 import type { StackRouteProps } from '../../navigation/routes';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderRow } from './ReminderRow';

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { Batch } from '../../domain/entities/batch';
 import { formatLineAmount } from '../../domain/lines/formatAmount';
-import { getStandaloneFood } from '../../domain/standaloneFood';
+import { getStandaloneFood } from '../../domain/meals/standaloneFood';
 import { useFormats } from '../../hooks/useFormats';
 
 interface FoodLinkProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { SelectField } from '../../components/SelectField';
 import { findServingMember, getMemberLabel } from '../../domain/labels';
-import { toMemberId, VISITORS_KEY } from '../../domain/mealDraft';
-import { useActiveMembers, useAllMembers } from '../../hooks/useMembers';
+import { toMemberId, VISITORS_KEY } from '../../domain/meals/mealDraft';
+import { useActiveMembers, useAllMembers } from '../../hooks/ledger/useMembers';
 
 interface MemberSelectProps {
   value: string | null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { QueryScreen } from '../../components/QueryScreen';
-import { useServingWithBatch } from '../../hooks/useServings';
+import { useServingWithBatch } from '../../hooks/ledger/useServings';
 import type { StackRouteProps } from '../../navigation/routes';
 import { ServingForm } from './ServingForm';
 

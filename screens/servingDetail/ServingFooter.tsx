@@ -4,11 +4,11 @@ import { NutritionFooter } from '../../components/NutritionFooter';
 import { YieldNotice } from '../../components/YieldNotice';
 import type { StoredBatch } from '../../domain/entities/batch';
 import type { Serving } from '../../domain/entities/serving';
-import { isPortionCount } from '../../domain/mealDraft';
+import { isPortionCount } from '../../domain/meals/mealDraft';
 import { scaleNutrients } from '../../domain/nutrition';
 import { getRemainingKatoris, getServedKatoris } from '../../domain/portions';
 import { useFormats } from '../../hooks/useFormats';
-import { describeRemainder } from '../../services/errorMessages';
+import { describeRemainder } from '../../services/messages/writeErrors';
 
 interface ServingFooterProps {
   serving: Serving;

@@ -6,10 +6,10 @@ import {
 } from '../../components/useUnsavedChangesGuard';
 import type { StoredBatch } from '../../domain/entities/batch';
 import type { Serving } from '../../domain/entities/serving';
-import { isBeforeCooking } from '../../domain/ledgerRules';
-import { isPortionCount } from '../../domain/mealDraft';
-import { useDeleteServing, useUpdateServing } from '../../hooks/useServings';
-import { useSingleSave } from '../../hooks/useSingleSave';
+import { isBeforeCooking } from '../../domain/ledger/ledgerRules';
+import { isPortionCount } from '../../domain/meals/mealDraft';
+import { useDeleteServing, useUpdateServing } from '../../hooks/ledger/useServings';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
 
 type ServingValues = Pick<Serving, 'memberId' | 'servedAt'> & { katoris: number | null };
 

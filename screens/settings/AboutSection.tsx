@@ -12,7 +12,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
 import { catalogCredits } from '../../domain/catalog/credits';
-import { useWebLinks } from '../../hooks/useWebLinks';
+import { useWebLinks } from '../../hooks/account/useWebLinks';
 
 const TOPICS = [
   {

@@ -9,8 +9,8 @@ import type { Targets } from '../../domain/entities/member';
 import type { Formats } from '../../domain/formats';
 import { nutrientNames } from '../../domain/nutrition';
 import { targetFieldByNutrient } from '../../domain/targets';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 import { useFormats } from '../../hooks/useFormats';
-import { useActiveMembers } from '../../hooks/useMembers';
 import { useAddMember } from './useAddMember';
 
 const SUMMARY_TARGET_COUNT = 2;

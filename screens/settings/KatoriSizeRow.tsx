@@ -7,10 +7,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Typography } from '../../components/Typography';
+import { useSettings } from '../../hooks/ledger/useSettings';
+import { useUpdateSettings } from '../../hooks/ledger/useSettingsMutations';
 import { useFormats } from '../../hooks/useFormats';
-import { useSettings } from '../../hooks/useSettings';
-import { useUpdateSettings } from '../../hooks/useSettingsMutations';
-import { describeWriteError } from '../../services/errorMessages';
+import { describeWriteError } from '../../services/messages/writeErrors';
 import { isValidKatoriMl, KatoriSizePicker } from './KatoriSizePicker';
 
 function KatoriSizeSheet({ onClose }: { onClose: () => void }): ReactElement {

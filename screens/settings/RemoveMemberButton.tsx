@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeleteButton } from '../../components/DeleteButton';
 import type { Member } from '../../domain/entities/member';
-import { useDeleteMember } from '../../hooks/useMembers';
+import { useDeleteMember } from '../../hooks/ledger/useMembers';
 
 interface RemoveMemberButtonProps {
   member: Member;

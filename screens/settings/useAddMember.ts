@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { showToast } from '../../components/toast';
 import { MEMBER_LIMITS } from '../../domain/entitlement';
-import { useActiveMembers } from '../../hooks/useMembers';
-import { usePlusStatus } from '../../hooks/usePlus';
+import { usePlusStatus } from '../../hooks/account/usePlus';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 
 /** Returns the press handler of every "Add member" control. It enforces the plan's limit. */
 export function useAddMember(): () => void {

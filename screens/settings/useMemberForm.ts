@@ -6,7 +6,7 @@ import {
   createMemberFormSchema,
   type MemberFormValues,
   toMemberFormValues,
-} from '../../domain/memberForm';
+} from '../../domain/forms/memberForm';
 
 export type MemberForm = UseFormReturn<MemberFormValues, unknown, MemberFields>;
 

@@ -7,7 +7,7 @@ import { Typography } from '../../components/Typography';
 import { DEFAULT_KATORI_ML, getRegionLocale } from '../../domain/entities/settings';
 import { createFormats } from '../../domain/formats';
 import { getUnitMl } from '../../domain/units';
-import { useTodayKey } from '../../hooks/useTodayKey';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 
 /** Shows what the choice of `region` changes. */
 export function RegionPreview({ region }: { region: string }): ReactElement {

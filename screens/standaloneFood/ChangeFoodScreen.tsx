@@ -9,11 +9,11 @@ import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard'
 import type { Batch } from '../../domain/entities/batch';
 import type { Serving } from '../../domain/entities/serving';
 import type { ParseContext } from '../../domain/lines/parsedLine';
-import { getStandaloneFood } from '../../domain/standaloneFood';
-import { useParseContext } from '../../hooks/useParseContext';
-import { useServingWithBatch } from '../../hooks/useServings';
-import { useSingleSave } from '../../hooks/useSingleSave';
-import { useReplaceStandaloneFood } from '../../hooks/useStandaloneFoods';
+import { getStandaloneFood } from '../../domain/meals/standaloneFood';
+import { useParseContext } from '../../hooks/ledger/useParseContext';
+import { useServingWithBatch } from '../../hooks/ledger/useServings';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
+import { useReplaceStandaloneFood } from '../../hooks/ledger/useStandaloneFoods';
 import type { StackRouteProps } from '../../navigation/routes';
 import { FoodFields } from './FoodFields';
 import { FoodFooter } from './FoodFooter';

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import type { Button } from '../../components/Button';
 import { NutritionFooter } from '../../components/NutritionFooter';
+import type { StandaloneFood } from '../../domain/meals/standaloneFood';
 import { sumNutrients } from '../../domain/nutrition';
-import type { StandaloneFood } from '../../domain/standaloneFood';
 
 interface FoodFooterProps extends ComponentProps<typeof Button> {
   food: StandaloneFood | null;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MemberChip } from '../../components/MemberChip';
 import { Section } from '../../components/Section';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 
 interface MemberChoicesProps {
   /** Null stands for visitors. */

@@ -7,7 +7,7 @@ import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { Typography } from '../../components/Typography';
 import type { RecentFood } from '../../db/standaloneFoods';
 import { getDishKind } from '../../domain/dishKind';
-import { useRecentFoods } from '../../hooks/useStandaloneFoods';
+import { useRecentFoods } from '../../hooks/ledger/useStandaloneFoods';
 
 /** A shortcut, so it takes no room until there are foods to show. */
 export function RecentFoods({

@@ -11,11 +11,11 @@ import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard'
 import type { RecentFood } from '../../db/standaloneFoods';
 import { formatLogLabel } from '../../domain/labels';
 import type { ParseContext } from '../../domain/lines/parsedLine';
-import { useActiveMembers } from '../../hooks/useMembers';
-import { useParseContext } from '../../hooks/useParseContext';
-import { useServingTime } from '../../hooks/useServingTime';
-import { useSingleSave } from '../../hooks/useSingleSave';
-import { useLogStandaloneMeal } from '../../hooks/useStandaloneFoods';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
+import { useParseContext } from '../../hooks/ledger/useParseContext';
+import { useServingTime } from '../../hooks/ledger/useServingTime';
+import { useSingleSave } from '../../hooks/ledger/useSingleSave';
+import { useLogStandaloneMeal } from '../../hooks/ledger/useStandaloneFoods';
 import type { StackRouteProps, StackRoutes } from '../../navigation/routes';
 import { useReturnToDay } from '../../navigation/useReturnToDay';
 import { FoodFields } from './FoodFields';

@@ -11,13 +11,13 @@ import {
   toLineFood,
   toTypedFoodValues,
   type TypedFoodValues,
-} from '../../domain/foodForm';
+} from '../../domain/forms/foodForm';
 import { correctLine, type LineChange } from '../../domain/lines/correctLine';
 import type { ParseContext, ParsedLine } from '../../domain/lines/parsedLine';
 import { parseLine } from '../../domain/lines/parseLine';
-import type { StandaloneFood } from '../../domain/standaloneFood';
+import type { StandaloneFood } from '../../domain/meals/standaloneFood';
+import { useSaveCorrection } from '../../hooks/ledger/useParseContext';
 import { useFormats } from '../../hooks/useFormats';
-import { useSaveCorrection } from '../../hooks/useParseContext';
 
 export type EntryMode = 'line' | 'typed';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
-import { useFinishErase, useSessionState } from '../../hooks/useAccount';
+import { useFinishErase, useSessionState } from '../../hooks/account/useAccount';
 import { FailureScreen } from './FailureScreen';
 
 /** Replaces the app after a failed erase: the next launch finishes it, with any newer entries. */

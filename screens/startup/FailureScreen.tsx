@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyMessage } from '../../components/EmptyMessage';
 import { Screen } from '../../components/Screen';
-import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
+import { useHideSplashScreen } from '../../hooks/device/useHideSplashScreen';
 
 interface FailureScreenProps {
   title: string;

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { LedgerContext } from '../../contexts/LedgerContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { NewerDatabaseError } from '../../db/migrate';
-import { useOpenLedger } from '../../hooks/useOpenLedger';
+import { useOpenLedger } from '../../hooks/ledger/useOpenLedger';
 import { FailureScreen } from './FailureScreen';
 import { SessionProvider } from './SessionProvider';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { SessionContext } from '../../contexts/SessionContext';
-import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useForegroundEffect } from '../../hooks/device/useForegroundEffect';
 import type { Session } from '../../services/session/session';
 import { EraseGate } from './EraseGate';
 

@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import type { DayKey } from '../../domain/days';
 import type { StoredBatch } from '../../domain/entities/batch';
 import { getBatchStatus } from '../../domain/portions';
-import { useCloseBatch } from '../../hooks/useBatchActions';
+import { useCloseBatch } from '../../hooks/ledger/useBatchActions';
 import { KitchenBatchRow } from './KitchenBatchRow';
 
 interface BatchSectionProps {

@@ -9,7 +9,7 @@ import { MemberAvatar } from '../../components/MemberAvatar';
 import { NutrientRing } from '../../components/NutrientRing';
 import { NutritionSummary } from '../../components/NutritionSummary';
 import { Typography } from '../../components/Typography';
-import type { MemberIntake } from '../../domain/memberIntake';
+import type { MemberIntake } from '../../domain/ledger/memberIntake';
 import { macroNames, type NutrientName } from '../../domain/nutrition';
 import { targetFieldByNutrient } from '../../domain/targets';
 import { useFormats } from '../../hooks/useFormats';

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import type { MemberIntake } from '../../domain/memberIntake';
+import type { MemberIntake } from '../../domain/ledger/memberIntake';
 import { useAddMember } from '../settings/useAddMember';
 import { MemberCard } from './MemberCard';
 import type { MemberPager } from './useMemberPager';

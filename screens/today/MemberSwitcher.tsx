@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
-import type { MemberIntake } from '../../domain/memberIntake';
+import type { MemberIntake } from '../../domain/ledger/memberIntake';
 import tokens from '../../theme/tokens.json';
 
 const ITEM_WIDTH = tokens.sizes.touch;

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { listMemberIntakes } from '../../domain/memberIntake';
-import { useDayOverview } from '../../hooks/useDayOverview';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { listMemberIntakes } from '../../domain/ledger/memberIntake';
+import { useDayOverview } from '../../hooks/ledger/useDayOverview';
+import { useActiveMembers } from '../../hooks/ledger/useMembers';
 import type { TabRouteProps } from '../../navigation/routes';
 import { DayContent } from './DayContent';
 import { DayStrip } from './DayStrip';

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { DayKey } from '../../domain/days';
-import { useTodayKey } from '../../hooks/useTodayKey';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import type { TabRouteProps } from '../../navigation/routes';
 
 export interface ViewedDay {

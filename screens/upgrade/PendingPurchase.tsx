@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useSessionState } from '../../hooks/useAccount';
+import { useSessionState } from '../../hooks/account/useAccount';
 import { FooterHeading } from './FooterHeading';
 import type { UpgradeActions } from './useUpgradeActions';
 

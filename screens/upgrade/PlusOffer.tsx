@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { useAccount } from '../../hooks/useAccount';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePlusProduct, usePlusStatus } from '../../hooks/usePlus';
+import { useAccount } from '../../hooks/account/useAccount';
+import { usePlusProduct, usePlusStatus } from '../../hooks/account/usePlus';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { FooterHeading } from './FooterHeading';
 import type { UpgradeActions } from './useUpgradeActions';
 

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
-import { usePlusStatus } from '../../hooks/usePlus';
+import { usePlusStatus } from '../../hooks/account/usePlus';
 import { BenefitList } from './BenefitList';
 import { DishTrio } from './DishTrio';
 import { UpgradeFooter } from './UpgradeFooter';

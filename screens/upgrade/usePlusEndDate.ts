@@ -1,7 +1,7 @@
 import { getDayKey } from '../../domain/days';
-import { useSessionState } from '../../hooks/useAccount';
+import { useSessionState } from '../../hooks/account/useAccount';
+import { useTodayKey } from '../../hooks/device/useTodayKey';
 import { useFormats } from '../../hooks/useFormats';
-import { useTodayKey } from '../../hooks/useTodayKey';
 
 /** Returns the end of the paid period, such as "Monday, 10 January 2028". */
 export function usePlusEndDate(): string | null {

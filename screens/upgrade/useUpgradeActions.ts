@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Tone } from '../../components/tones';
-import { useAccount } from '../../hooks/useAccount';
-import { useEntitlementCheck, usePurchasePlus, useRestorePlus } from '../../hooks/usePlus';
-import { describeRequestError } from '../../services/requestMessages';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useEntitlementCheck, usePurchasePlus, useRestorePlus } from '../../hooks/account/usePlus';
+import { describeRequestError } from '../../services/messages/requestErrors';
 import type { PurchaseOutcome } from '../../services/session/entitlementManager';
 import type { Account } from '../../services/session/sessionState';
 

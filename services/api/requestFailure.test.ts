@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { describeRequestError } from '../requestMessages';
+import { describeRequestError } from '../messages/requestErrors';
 import { createHttpClient } from './httpClient';
 import { getFailureCode } from './requestFailure';
 

@@ -6,7 +6,7 @@ import { logMeal } from '../../db/servings';
 import type { LedgerStore } from '../../db/store';
 import type { BatchFields, BatchIngredient } from '../../domain/entities/batch';
 import type { MemberFields } from '../../domain/entities/member';
-import { requireRow } from '../../domain/ledgerRules';
+import { requireRow } from '../../domain/ledger/ledgerRules';
 import { NO_TARGETS } from '../../domain/targets';
 
 export const DAL_PER_100 = { kcalPer100: 340, proteinPer100: 24, carbsPer100: 60, fatPer100: 1.5 };

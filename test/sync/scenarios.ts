@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { updateBatch } from '../../db/batches';
 import { writeLedger } from '../../db/writeLedger';
-import { createRow } from '../../domain/rowVersions';
+import { createRow } from '../../domain/ledger/rowVersions';
 import { addBatch, buildBatchFields, DAL_PER_100 } from '../ledger/factories';
 import { TestAccount } from './TestAccount';
 import { TestPhone } from './TestPhone';

@@ -8,7 +8,7 @@ import { updateMember } from '../../db/members';
 import { entityTables } from '../../db/schema';
 import { deleteServings, restoreServing, updateServing } from '../../db/servings';
 import { updateSettings } from '../../db/settings';
-import { RuleViolationError } from '../../domain/ledgerRules';
+import { RuleViolationError } from '../../domain/ledger/ledgerRules';
 import { NO_TARGETS } from '../../domain/targets';
 import { unlinkLedger } from '../../services/sync/link';
 import { SyncInterruptedError } from '../../services/sync/syncContext';
