@@ -72,7 +72,7 @@ function ToastMessage({ type, text1, props, isVisible, hide }: ToastMessageProps
             }}
           />
         )}
-      </CompactText>{' '}
+      </CompactText>
     </View>
   );
 }
