@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { FooterPanel } from '../../components/FooterPanel';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { TitleBar } from '../../components/TitleBar';
@@ -12,7 +13,6 @@ import { useAccount, useDeleteAccount } from '../../hooks/account/useAccount';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { describeRequestError } from '../../services/messages/requestErrors';
 import { DeletionSummary } from './DeletionSummary';
-import { PageIntro } from './PageIntro';
 
 const CONFIRMATION_WORD = 'DELETE';
 

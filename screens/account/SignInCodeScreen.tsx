@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { FooterPanel } from '../../components/FooterPanel';
 import { LinkButton } from '../../components/LinkButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
@@ -15,7 +16,6 @@ import { type FailureCode, getFailureCode } from '../../services/api/requestFail
 import { describeRequestError } from '../../services/messages/requestErrors';
 import { BackupPlanNote } from './BackupPlanNote';
 import { CodeField } from './CodeField';
-import { PageIntro } from './PageIntro';
 import { ResendCodeLink } from './ResendCodeLink';
 
 /** This screen and the email screen under it. */

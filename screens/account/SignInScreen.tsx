@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import type { StackRouteProps } from '../../navigation/routes';
 import { BackupPlanNote } from './BackupPlanNote';
 import { EmailForm } from './EmailForm';
-import { PageIntro } from './PageIntro';
 
 export function SignInScreen({ navigation, route }: StackRouteProps<'SignIn'>): ReactElement {
   return (

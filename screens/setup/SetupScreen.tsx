@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DividedList } from '../../components/DividedList';
 import { FooterPanel } from '../../components/FooterPanel';
 import { MedicalNotice } from '../../components/MedicalNotice';
+import { PageIntro } from '../../components/PageIntro';
 import { Screen } from '../../components/Screen';
 import type { MemberFields } from '../../domain/entities/member';
 import { getRegionLocale } from '../../domain/entities/settings';
@@ -19,7 +20,6 @@ import { RegionRow } from '../settings/RegionRow';
 import { useMemberForm } from '../settings/useMemberForm';
 import { RegionPreview } from './RegionPreview';
 import { SetupHeader } from './SetupHeader';
-import { SetupStep } from './SetupStep';
 
 const STEPS = ['region', 'katori', 'member'] as const;
 
@@ -76,31 +76,31 @@ export function SetupScreen({ navigation }: StackRouteProps<'Setup'>): ReactElem
       }
     >
       {step === 'region' && (
-        <SetupStep
-          question="Where do you cook?"
-          explanation="This sets the size of a cup, and how dates and numbers are written."
-        >
+        <>
+          <PageIntro title="Where do you cook?">
+            This sets the size of a cup, and how dates and numbers are written.
+          </PageIntro>
           <RegionPreview region={region} />
           <DividedList>
             <RegionRow region={region} onChange={setRegion} />
           </DividedList>
-        </SetupStep>
+        </>
       )}
       {step === 'katori' && (
-        <SetupStep
-          question="How big is your katori?"
-          explanation="Fill it with water and pour it into a measuring cup. You can change this later."
-        >
+        <>
+          <PageIntro title="How big is your katori?">
+            Fill it with water and pour it into a measuring cup. You can change this later.
+          </PageIntro>
           <KatoriSizePicker value={katoriMl} onChange={setKatoriMl} />
-        </SetupStep>
+        </>
       )}
       {step === 'member' && (
-        <SetupStep
-          question="Who’s eating?"
-          explanation="Start with one person. You can add others in Settings."
-        >
+        <>
+          <PageIntro title="Who’s eating?">
+            Start with one person. You can add others in Settings.
+          </PageIntro>
           <MemberFormFields form={memberForm} onSubmit={submitMember} />
-        </SetupStep>
+        </>
       )}
     </Screen>
   );

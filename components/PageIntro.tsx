@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Typography } from '../../components/Typography';
+import { Typography } from './Typography';
 
 interface PageIntroProps {
   title: string;
@@ -12,7 +12,7 @@ interface PageIntroProps {
 export function PageIntro({ title, children }: PageIntroProps): ReactElement {
   return (
     <View className="gap-2 py-2">
-      <Typography role="heading" variant="title">
+      <Typography role="heading" aria-live="polite" variant="title">
         {title}
       </Typography>
       <Typography color="foreground-muted">{children}</Typography>
