@@ -17,7 +17,7 @@ export function BottomFade({ height }: { height: number }): ReactElement {
         <Defs>
           <LinearGradient id="bottomFade" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={background} stopOpacity={0} />
-            <Stop offset="0.6" stopColor={background} stopOpacity={1} />
+            <Stop offset="0.15" stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#bottomFade)" />

@@ -36,7 +36,7 @@ export function DayBar({
       <View
         className={clsx(
           'flex-1',
-          isNarrow ? 'mx-0.5 rounded-full' : 'mx-1.5 rounded-badge',
+          isNarrow ? 'mx-0.5 rounded-full' : 'mx-2.5 rounded-badge',
           isIncomplete ? 'opacity-40' : 'opacity-100',
         )}
         style={{ backgroundColor: palette[fraction > 0 ? color : 'border'] }}

@@ -83,7 +83,9 @@ export function IntakeChart({ member, days, nutrient, unit }: IntakeChartProps):
           : `Highest ${formatInteger(Math.max(...bars.map(bar => bar.value)))} ${unitLabel}`}
       </Typography>
       <View className={clsx('h-28 flex-row', unit === 'month' && 'mx-2.5')}>
-        <TargetLine fractions={bars.map(({ target }) => target / maxValue)} />
+        <View className={clsx('absolute inset-0', unit === 'week' && 'mx-2.5')}>
+          <TargetLine fractions={bars.map(({ target }) => target / maxValue)} />
+        </View>
         {bars.map((bar, index) => (
           <DayBar
             // Keyed by position, so that bars animate from one period to the next.

@@ -95,6 +95,13 @@ defineScenes({
     await getField(page, 'Weight of 1 piece').fill('150');
     await expect(page.getByRole('switch')).toBeVisible();
   },
+  'editor-line-discard-question': async ({ page, phone }) => {
+    await enterDal({ page, phone });
+    await getButton(page, /^Onion,/).click();
+    await getField(page, 'Amount').fill('2');
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByText('Discard this change?')).toBeVisible();
+  },
   'editor-restored-draft': async ({ page, phone }) => {
     await enterDal({ page, phone });
     await getField(page, 'Amount made').fill('4.3');
