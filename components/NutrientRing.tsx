@@ -47,8 +47,8 @@ export function NutrientRing({
       </Typography>
     </>
   ) : (
-    <Typography variant={hasTarget ? 'secondaryBold' : 'heading'} {...FIGURE_PROPS}>
-      {valueText}
+    <Typography variant={hasTarget ? 'secondaryBold' : 'bodyBold'} {...FIGURE_PROPS}>
+      {hasTarget ? valueText : amountText}
     </Typography>
   );
 
@@ -76,9 +76,12 @@ export function NutrientRing({
           <Typography variant="captionStrong" className="pt-1">
             {nutrientLabels[nutrient]}
           </Typography>
-          <Typography variant="caption" color="foreground-muted">
-            {hasTarget ? `${targetText} ${unit}` : 'grams'}
-          </Typography>
+          {hasTarget && (
+            <Typography
+              variant="caption"
+              color="foreground-muted"
+            >{`${targetText} ${unit}`}</Typography>
+          )}
         </CompactText>
       )}
     </View>

@@ -1,15 +1,17 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { StoredBatch } from '../domain/entities/batch';
 import { getRemainingKatoris } from '../domain/portions';
 import { useFormats } from '../hooks/useFormats';
+import tokens from '../theme/tokens.json';
 import { KatoriGlyph } from './artwork/KatoriGlyph';
 import { ProgressBar } from './ProgressBar';
 import { useAnimatedFraction } from './useAnimatedFraction';
 
 const MAX_GLYPH_COUNT = 8;
+const CARD_PADDING = 16;
 const GLYPH_GAP = 2;
 const SMALL_GLYPH_WIDTH = 15;
 const MAX_LARGE_GLYPH_WIDTH = 52;
@@ -22,7 +24,9 @@ interface RemainingBarProps {
 
 export function RemainingBar({ batch, size = 'small' }: RemainingBarProps): ReactElement {
   const { formatDecimal, formatPortions } = useFormats();
-  const [availableWidth, setAvailableWidth] = useState(0);
+  // The estimate lets the first frame show the glyphs, so the card does not jump once measured.
+  const estimatedWidth = useWindowDimensions().width - 2 * (tokens.sizes.page + CARD_PADDING);
+  const [availableWidth, setAvailableWidth] = useState(estimatedWidth);
   const { yieldKatori, portionUnit } = batch;
   const remainingKatoris = getRemainingKatoris(batch);
   const fraction = remainingKatoris / yieldKatori;
