@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
-import { EmptyMessage } from '../../components/EmptyMessage';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { sumDishKatoris, VISITORS_KEY } from '../../domain/meals/mealDraft';
 import { useActiveMembers } from '../../hooks/ledger/useMembers';
@@ -20,11 +21,12 @@ export function DishCounts({ draft }: { draft: MealDraft }): ReactElement {
   const dish = draft.focusedDish;
   if (!dish) {
     return (
-      <Card>
-        <EmptyMessage
-          icon={CookingPot}
+      <Card isFlush className="py-1.5">
+        <ListRow
           title="Which pots were served?"
-          message="Tap each one. Everyone’s portions are filled in from the last time."
+          titleVariant="itemTitle"
+          subtitle="Tap each one. Everyone’s portions are filled in from the last time."
+          leading={<IconTile icon={CookingPot} tone="primary" size="regular" />}
         />
       </Card>
     );
