@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from './DateTimePicker';
@@ -60,7 +60,7 @@ test('cancels when dismissed', async () => {
   const onCancel = jest.fn();
   await render(createPicker({ onCancel }));
   await driver.cancel();
-  expect(onCancel).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onCancel).toHaveBeenCalledTimes(1));
 });
 
 test('calls the latest callback after the parent renders again', async () => {
