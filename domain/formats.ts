@@ -19,6 +19,8 @@ export interface Formats {
   formatShortDate(dayKey: DayKey): string;
   /** "Sunday, 10 January", with the year if it is not that of `todayKey`. */
   formatLongDate(dayKey: DayKey, todayKey: DayKey): string;
+  /** "10 January", with the year if it is not that of `todayKey`. */
+  formatDayAndMonth(dayKey: DayKey, todayKey: DayKey): string;
   /** "Today", "Yesterday" or "Fri, 8 Jan", with the year if it is not that of `todayKey`. */
   formatRelativeDay(dayKey: DayKey, todayKey: DayKey): string;
   /** "Today, 12:40 pm" */
@@ -81,6 +83,7 @@ export function createFormats(locale: string): Formats {
     formatTime,
     formatShortDate: dayKey => format(getDayStart(dayKey), patterns.shortDate),
     formatLongDate: (dayKey, todayKey) => formatDay(dayKey, todayKey, `EEEE, ${patterns.longDate}`),
+    formatDayAndMonth: (dayKey, todayKey) => formatDay(dayKey, todayKey, patterns.longDate),
     formatRelativeDay,
     formatDayAndTime: (time, todayKey) =>
       `${formatRelativeDay(getDayKey(time), todayKey)}, ${formatTime(time)}`,

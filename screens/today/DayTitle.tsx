@@ -13,7 +13,7 @@ import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { ViewedDay } from './useViewedDay';
 
 export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactElement {
-  const { formatLongDate, formatRelativeDay } = useFormats();
+  const { formatDayAndMonth, formatLongDate, formatRelativeDay } = useFormats();
   const { openPicker, pickerElement } = useDateTimePicker({
     mode: 'date',
     value: getDayStart(dayKey),
@@ -35,7 +35,7 @@ export function DayTitle({ dayKey, todayKey, selectDay }: ViewedDay): ReactEleme
             color="foreground-muted"
             className="shrink"
           >
-            {dateText}
+            {isRecent ? dateText : formatDayAndMonth(dayKey, todayKey)}
           </Typography>
           <Icon glyph={ChevronDown} color="foreground-muted" size={15} />
         </View>
