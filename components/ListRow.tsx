@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,8 +28,6 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch py-2.5';
-
 export function ListRow({
   title,
   titleVariant = 'bodyStrong',
@@ -43,8 +42,12 @@ export function ListRow({
   onPress,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
-  // Large text needs the row's whole width, so the details move below and the chevron is hidden.
+  // Large text needs the row's whole width, so details and a wide control move below the title.
   const isStacked = useIsLargeText();
+  const contentClass = clsx(
+    'flex-row items-center gap-3 self-stretch py-2.5',
+    isStacked ? 'grow basis-2/3' : 'flex-1',
+  );
   const details = (
     <>
       {value !== undefined && (
@@ -80,15 +83,20 @@ export function ListRow({
   );
 
   return (
-    <View className="min-h-control flex-row items-center gap-3">
+    <View
+      className={clsx(
+        'min-h-control flex-row items-center gap-x-3',
+        isStacked && 'flex-wrap justify-end',
+      )}
+    >
       {onPress ? (
-        <Touchable label={accessibilityLabel} onPress={() => onPress()} className={CONTENT_CLASSES}>
+        <Touchable label={accessibilityLabel} onPress={() => onPress()} className={contentClass}>
           {content}
         </Touchable>
       ) : (
-        <View className={CONTENT_CLASSES}>{content}</View>
+        <View className={contentClass}>{content}</View>
       )}
-      {control}
+      {control && <View className={isStacked ? 'py-1.5' : undefined}>{control}</View>}
     </View>
   );
 }
