@@ -32,7 +32,7 @@ export function ChoiceChip({
       role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="max-w-full justify-center"
+      className="max-w-full justify-center py-1"
     >
       <View
         className={clsx(
