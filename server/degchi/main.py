@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,10 @@ from degchi.exports.router import router as exports_router
 from degchi.pages.router import router as pages_router
 from degchi.sync.router import router as sync_router
 
+# A full push allocates thousands of short-lived objects. At Python's default threshold, collecting
+# during validation takes as long as the validation itself.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def manage_database_engine(app: FastAPI) -> AsyncIterator[None]:
@@ -29,6 +34,7 @@ async def manage_database_engine(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings, store_clients: StoreClients) -> FastAPI:
     """Build the API. No connection is opened until the application starts."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = FastAPI(
         title="Degchi API",
         version="1.0.0",
