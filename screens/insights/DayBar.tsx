@@ -31,32 +31,25 @@ export function DayBar({
   const animatedFraction = useAnimatedFraction(fraction);
   const heightStyle = useAnimatedStyle(() => ({ height: `${animatedFraction.get() * 100}%` }));
 
-  const bar = (
-    <Animated.View style={[styles.bar, heightStyle]}>
-      <View
-        className={clsx(
-          'flex-1',
-          isNarrow ? 'mx-0.5 rounded-full' : 'mx-2.5 rounded-badge',
-          isIncomplete ? 'opacity-40' : 'opacity-100',
-        )}
-        style={{ backgroundColor: palette[fraction > 0 ? color : 'border'] }}
-      />
-    </Animated.View>
-  );
-
-  // A month's columns are too narrow for a thumb, so only a week's can be pressed.
-  return isNarrow ? (
-    <View accessible role="img" aria-label={label} className="flex-1 justify-end">
-      {bar}
-    </View>
-  ) : (
+  return (
     <Touchable
       label={label}
       isDisabled={!onPress}
       onPress={onPress}
+      // A month has no room for 44-point columns. Today's date picker also opens each day.
       className="!min-w-0 flex-1 justify-end"
+      testID={isNarrow ? 'narrow-day-bar' : undefined}
     >
-      {bar}
+      <Animated.View style={[styles.bar, heightStyle]}>
+        <View
+          className={clsx(
+            'flex-1',
+            isNarrow ? 'mx-0.5 rounded-full' : 'mx-2.5 rounded-badge',
+            isIncomplete ? 'opacity-40' : 'opacity-100',
+          )}
+          style={{ backgroundColor: palette[fraction > 0 ? color : 'border'] }}
+        />
+      </Animated.View>
     </Touchable>
   );
 }

@@ -31,13 +31,16 @@ test('scrolling the ledger reaches its oldest day', async ({ page }) => {
   }).toPass();
 });
 
-test('a bar in Insights opens its day', async ({ page }) => {
-  await openTab(page, 'Insights');
+for (const period of ['Week', 'Month']) {
+  test(`a bar in the ${period} view of Insights opens its day`, async ({ page }) => {
+    await openTab(page, 'Insights');
+    await page.getByRole('radio', { name: period }).click();
 
-  await page.getByRole('button', { name: 'Tuesday, 5 January: 680 of 1,800 kcal' }).click();
+    await page.getByRole('button', { name: 'Tuesday, 5 January: 680 of 1,800 kcal' }).click();
 
-  await expect(page.getByRole('button', { name: /Showing Tuesday, 5 January/ })).toBeVisible();
-});
+    await expect(page.getByRole('button', { name: /Showing Tuesday, 5 January/ })).toBeVisible();
+  });
+}
 
 test('a guest exports servings while offline', async ({ page, phone }) => {
   await phone.setOffline(true);

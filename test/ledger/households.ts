@@ -4,12 +4,19 @@ import type { LedgerStore } from '../../db/store';
 import { addBatch, addMember, addServing } from './factories';
 
 /** Adds Asha, Ravi and a batch of Dal, of which Asha has had `servedKatoris`. */
-export async function addDalHousehold(store: LedgerStore, { servedKatoris = 0, cookedAt = store.getNow() } = {}) {
+export async function addDalHousehold(
+  store: LedgerStore,
+  { servedKatoris = 0, cookedAt = store.getNow() } = {},
+) {
   const ashaId = await addMember(store, { name: 'Asha' });
   const raviId = await addMember(store, { name: 'Ravi' });
   const batchId = await addBatch(store, { cookedAt });
   const servingId = servedKatoris
-    ? await addServing(store, batchId, { memberId: ashaId, katoris: servedKatoris, servedAt: cookedAt })
+    ? await addServing(store, batchId, {
+        memberId: ashaId,
+        katoris: servedKatoris,
+        servedAt: cookedAt,
+      })
     : null;
   return { ashaId, raviId, batchId, servingId };
 }
