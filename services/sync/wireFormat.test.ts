@@ -37,7 +37,7 @@ function listLimits(unresolvedSchema) {
 }
 
 const getServerSchema = entity =>
-  openapi.components.schemas[`${entity[0].toUpperCase()}${entity.slice(1)}Row`];
+  openapi.components.schemas[`Synced${entity[0].toUpperCase()}${entity.slice(1)}`];
 
 const textFields = entityNames.flatMap(entity =>
   Object.entries(getServerSchema(entity).properties)
