@@ -62,4 +62,6 @@ module.exports = {
     createNativeProject('android'),
   ],
   testTimeout: 120_000,
+  // A worker's heap grows with each native suite, so it restarts before reaching Node's limit.
+  workerIdleMemoryLimit: '1500MB',
 };
