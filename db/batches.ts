@@ -47,8 +47,7 @@ function addTotals(fields: BatchFields): BatchFields & BatchTotals {
 
 function assertCookedBeforeServings(cookedAt: number, [firstServing]: Serving[]): void {
   if (firstServing && isBeforeCooking(firstServing.servedAt, cookedAt)) {
-    const firstServedAt = firstServing.servedAt;
-    throw new RuleViolationError({ code: 'cookedAfterServed', firstServedAt });
+    throw new RuleViolationError({ code: 'cookedAfterServed' });
   }
 }
 

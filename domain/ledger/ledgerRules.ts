@@ -9,7 +9,7 @@ export type RuleViolation =
   | { code: 'yieldBelowServed'; batch: StoredBatch; servedKatoris: number }
   | { code: 'batchClosed'; batch: StoredBatch }
   | { code: 'servedBeforeCooked'; batch: StoredBatch }
-  | { code: 'cookedAfterServed'; firstServedAt: number }
+  | { code: 'cookedAfterServed' }
   | { code: 'futureDate' }
   | { code: 'noLines' }
   | { code: 'amountTooLarge' }
