@@ -23,3 +23,6 @@ export type EntityRow<Name extends EntityName = EntityName> = z.infer<(typeof en
 export type RowSet = { [Name in EntityName]?: EntityRow<Name>[] };
 
 export const entityNames = Object.keys(entitySchemas) as EntityName[];
+
+/** The fields that hold Unix milliseconds. Sync and the JSON export write them as RFC 3339. */
+export const timestampFields = ['updatedAt', 'deletedAt', 'cookedAt', 'servedAt'] as const;

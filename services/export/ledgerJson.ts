@@ -1,12 +1,12 @@
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 
 import type { LedgerSnapshot } from '../../db/ledgerSnapshot';
-import { entitySchemas } from '../../domain/entities/entity';
+import { entitySchemas, timestampFields } from '../../domain/entities/entity';
 import { getBatchStatus } from '../../domain/portions';
 
 const EXPORT_FORMAT_VERSION = 1;
 
-const TIMESTAMP_FIELDS = new Set(['exportedAt', 'updatedAt', 'deletedAt', 'cookedAt', 'servedAt']);
+const TIMESTAMP_FIELDS = new Set(['exportedAt', ...timestampFields]);
 
 /** Local time with its UTC offset, so the date is the one that the app shows. */
 function replaceTimestamp(field: string, value: unknown): unknown {

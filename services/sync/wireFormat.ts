@@ -1,11 +1,9 @@
-import type { EntityName, EntityRow } from '../../domain/entities/entity';
+import { timestampFields, type EntityName, type EntityRow } from '../../domain/entities/entity';
 import type { Schemas } from '../api/apiTypes';
 
 /** Unix milliseconds on the phone, RFC 3339 on the wire. Every other field is sent as it is. */
-const TIMESTAMP_FIELDS = ['updatedAt', 'deletedAt', 'cookedAt', 'servedAt'] as const;
-
 type WireFormOf<Row> = {
-  [Field in keyof Row]: Field extends (typeof TIMESTAMP_FIELDS)[number]
+  [Field in keyof Row]: Field extends (typeof timestampFields)[number]
     ? Exclude<Row[Field], number> | string
     : Row[Field];
 };
@@ -25,7 +23,7 @@ type PulledRow = Schemas['PullResponse']['rows'][number];
 
 function convertTimestamps<From, To>(row: object, convert: (timestamp: From) => To): unknown {
   const convertedRow: Record<string, unknown> = { ...row };
-  for (const field of TIMESTAMP_FIELDS) {
+  for (const field of timestampFields) {
     const timestamp = convertedRow[field];
     if (timestamp !== null && timestamp !== undefined) {
       convertedRow[field] = convert(timestamp as From);
